@@ -1,3 +1,4 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Language, Mode, StoryKey } from '@/content/enums';
@@ -30,3 +31,16 @@ export type RootScreenProps<Route extends keyof RootStackParams> = NativeStackSc
   RootStackParams,
   Route
 >;
+
+export type ParentTabParams = { Dashboard: undefined; Profiles: undefined; Settings: undefined };
+
+export type LegalDocument = 'privacy' | 'terms' | 'credits';
+
+/** Mounted inside the `Parent` route, and only once the gate is open. */
+export type ParentStackParams = {
+  Tabs: NavigatorScreenParams<ParentTabParams>;
+  /** Without `childId`, the editor adds a child. */
+  ProfileEditor: { childId?: string };
+  Paywall: undefined;
+  Legal: { document: LegalDocument };
+};

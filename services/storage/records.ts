@@ -73,6 +73,8 @@ export const findSchema = z.object({
   /** The task's target: a vocabulary key, a category or a letter. Null in Explore. */
   targetKey: z.string().nullable(),
   confirmedBy: z.enum(['recognizer', 'adult']),
+  /** The requested count of a Numbers task. */
+  count: z.int().min(1).nullable().default(null),
 });
 export type Find = z.infer<typeof findSchema>;
 
