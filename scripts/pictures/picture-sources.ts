@@ -1,0 +1,41 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { mapValues } from 'remeda';
+
+import {
+  AVATAR_EMOJI_NAMES,
+  MODE_EMOJI_NAMES,
+  UI_EMOJI_NAMES,
+  WORD_EMOJI_NAMES,
+} from '@/scripts/pictures/emoji-names';
+import { getEmojiSvg, getFlagSvg } from '@/scripts/pictures/icon-sets';
+
+/** `name` is `<group>/<key>`, which is also the picture's path below assets/pictures/. */
+export type PictureSource = { name: string; svg: string };
+
+const DRAWINGS_DIRECTORY = 'assets/drawings';
+const FLAG_COUNTRY_CODES = ['us', 'es', 'mx', 'fr', 'br', 'it', 'de', 'nl', 'kr'];
+
+function readDrawings(group: string): Record<string, string> {
+  const directory = path.join(DRAWINGS_DIRECTORY, group);
+  return Object.fromEntries(
+    readdirSync(directory).map((fileName) => [
+      path.basename(fileName, '.svg'),
+      readFileSync(path.join(directory, fileName), 'utf8'),
+    ]),
+  );
+}
+
+export function listPictureSources(): PictureSource[] {
+  const svgsByGroup: Record<string, Record<string, string>> = {
+    avatar: mapValues(AVATAR_EMOJI_NAMES, getEmojiSvg),
+    flag: Object.fromEntries(FLAG_COUNTRY_CODES.map((code) => [code, getFlagSvg(code)])),
+    mode: mapValues(MODE_EMOJI_NAMES, getEmojiSvg),
+    ui: { ...mapValues(UI_EMOJI_NAMES, getEmojiSvg), ...readDrawings('ui') },
+    word: { ...mapValues(WORD_EMOJI_NAMES, getEmojiSvg), ...readDrawings('word') },
+  };
+  return Object.entries(svgsByGroup).flatMap(([group, svgs]) =>
+    Object.entries(svgs).map(([key, svg]) => ({ name: `${group}/${key}`, svg })),
+  );
+}
