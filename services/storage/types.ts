@@ -13,6 +13,8 @@ export type StorageProblem = 'readFailed' | 'writeFailed' | 'dataQuarantined';
 /** Immutable. Every change replaces the snapshot and notifies the subscribers. */
 export type DatabaseSnapshot = {
   profiles: ChildProfile[];
+  /** True when `profiles` is empty because a read failed. That is not a first launch. */
+  areProfilesUnreadable: boolean;
   settings: Settings;
   entitlementCache: EntitlementCache | null;
   problems: StorageProblem[];
@@ -35,6 +37,7 @@ export type Database = {
   updateSettings(changes: Partial<Settings>): Promise<void>;
   saveEntitlementCache(cache: EntitlementCache): Promise<void>;
 
+  /** Both appends reject a record whose `childId` has no profile. */
   appendSession(session: Session): Promise<void>;
   updateSession(id: string, changes: Partial<Omit<Session, 'id'>>): Promise<void>;
   appendFind(find: Find): Promise<void>;

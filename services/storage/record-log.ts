@@ -1,0 +1,91 @@
+import type { z } from 'zod';
+
+import { formatNumberedKey, listKeyIndexes, MAX_RECORDS_PER_KEY } from '@/services/storage/format';
+import type { MonitoredStore } from '@/services/storage/monitored-store';
+import { applyChanges, RecordList } from '@/services/storage/record-list';
+
+const RECENT_KEY_COUNT = 2;
+
+type ChildRecord = { id: string; childId: string };
+
+/** Sessions or Finds, oldest first, spread over numbered keys. Calls must not overlap. */
+export class RecordLog<Item extends ChildRecord> {
+  private keyIndexes: number[] | null = null;
+  private readonly listsByIndex = new Map<number, RecordList<Item>>();
+
+  constructor(
+    private readonly store: MonitoredStore,
+    private readonly baseKey: string,
+    private readonly schema: z.ZodType<Item>,
+  ) {}
+
+  async appendRecord(record: Item): Promise<void> {
+    const validRecord = this.schema.parse(record);
+    const indexes = await this.getKeyIndexes();
+    const newestIndex = Math.max(0, ...indexes);
+    const isFull = (await this.getList(newestIndex).readRecords()).length >= MAX_RECORDS_PER_KEY;
+    const index = isFull ? newestIndex + 1 : newestIndex;
+
+    await this.getList(index).updateRecords((records) => [...records, validRecord]);
+    if (!indexes.includes(index)) indexes.push(index);
+  }
+
+  /** Does nothing when no record has `id`. */
+  async updateRecord(id: string, changes: Partial<Item>): Promise<void> {
+    const list = await this.findList(id);
+    await list?.updateRecords((records) =>
+      records.map((record) =>
+        record.id === id ? applyChanges(this.schema, record, changes) : record,
+      ),
+    );
+  }
+
+  async removeRecord(id: string): Promise<void> {
+    const list = await this.findList(id);
+    await list?.removeRecords((record) => record.id === id);
+  }
+
+  async removeChildRecords(childId: string): Promise<void> {
+    for (const index of await this.getKeyIndexes()) {
+      await this.getList(index).removeRecords((record) => record.childId === childId);
+    }
+  }
+
+  /** Every child's records in the two newest keys. */
+  async readRecentRecords(): Promise<Item[]> {
+    const indexes = (await this.getKeyIndexes()).slice(-RECENT_KEY_COUNT);
+    let records: Item[] = [];
+    for (const index of indexes) records = records.concat(await this.getList(index).readRecords());
+    return records;
+  }
+
+  async readChildRecords(childId: string): Promise<Item[]> {
+    const childRecords: Item[] = [];
+    for (const index of await this.getKeyIndexes()) {
+      const records = await this.getList(index).readRecords();
+      childRecords.push(...records.filter((record) => record.childId === childId));
+    }
+    return childRecords;
+  }
+
+  private async findList(id: string): Promise<RecordList<Item> | null> {
+    for (const index of [...(await this.getKeyIndexes())].reverse()) {
+      const list = this.getList(index);
+      if ((await list.readRecords()).some((record) => record.id === id)) return list;
+    }
+    return null;
+  }
+
+  private async getKeyIndexes(): Promise<number[]> {
+    this.keyIndexes ??= listKeyIndexes(this.baseKey, await this.store.getAllKeys());
+    return this.keyIndexes;
+  }
+
+  private getList(index: number): RecordList<Item> {
+    const list =
+      this.listsByIndex.get(index) ??
+      new RecordList(this.store, formatNumberedKey(this.baseKey, index), this.schema);
+    this.listsByIndex.set(index, list);
+    return list;
+  }
+}
