@@ -21,8 +21,8 @@ type EntitlementValue = {
   cache: EntitlementCache | null;
   /** Access has ended, and the Paywall has not been offered since. */
   isLapseNoticeDue: boolean;
-  /** Never rejects. A failed check leaves the cache unchanged. */
-  checkEntitlement(): Promise<void>;
+  /** A failed check leaves the cache unchanged. */
+  checkEntitlement(): void;
   /** Covers a cache that expires while the app stays in the foreground. */
   checkEntitlementIfExpired(): void;
   /** Applies the result of a purchase or restore, which supersedes every running check. */
@@ -77,22 +77,21 @@ export function EntitlementProvider({ children }: Props): ReactNode {
     database.updateSettings({ isLapseNoticeArmed: false }).catch(doNothing());
   }
 
-  async function requestEntitlement(): Promise<Entitlement | null> {
-    return (await connectivity.isOnline()) ? billing.getEntitlement() : null;
+  async function requestEntitlement(): Promise<Entitlement> {
+    if (!(await connectivity.isOnline())) throw new Error('The device is offline.');
+    return billing.getEntitlement();
   }
 
-  async function checkEntitlement(): Promise<void> {
+  function checkEntitlement(): void {
     const requestNumber = ++requestCount.current;
-    const entitlement = await pTimeout(requestEntitlement(), {
-      milliseconds: STORE_TIMEOUT_MS,
-    }).catch(() => null);
-    if (entitlement === null) setEvaluatedAt(new Date());
-    else applyReply(entitlement, requestNumber);
-    setIsFirstCheckPending(false);
+    pTimeout(requestEntitlement(), { milliseconds: STORE_TIMEOUT_MS })
+      .then((entitlement) => applyReply(entitlement, requestNumber))
+      .catch(() => setEvaluatedAt(new Date()))
+      .finally(() => setIsFirstCheckPending(false));
   }
 
   function checkEntitlementIfExpired(): void {
-    if (status === 'entitled' && !isCacheValid(cache, new Date())) void checkEntitlement();
+    if (status === 'entitled' && !isCacheValid(cache, new Date())) checkEntitlement();
   }
 
   function grantEntitlement(entitlement: Entitlement): void {
@@ -100,9 +99,9 @@ export function EntitlementProvider({ children }: Props): ReactNode {
   }
 
   const handleLaunch = useEffectEvent(checkEntitlement);
-  useEffect(() => void handleLaunch(), []);
+  useEffect(() => handleLaunch(), []);
   useLifecycle((state) => {
-    if (state === 'active') void checkEntitlement();
+    if (state === 'active') checkEntitlement();
   });
 
   return (
