@@ -21,6 +21,8 @@ function importScripts(scriptPath: string): void {
 /** Runs the files in assets/models under Node. Call it once per process. */
 export async function createNodeRuntime(): Promise<ModelRuntime> {
   Object.assign(globalThis, { self: globalThis, importScripts });
+  // Node 20 has no navigator, which LiteRT.js reads to look for WebGPU.
+  globalThis.navigator ??= {} as Navigator;
   await loadLiteRt(WASM_DIRECTORY);
   return createLiteRtRuntime(async (name) => new Uint8Array(await readFile(getModelPath(name))));
 }

@@ -1,0 +1,49 @@
+import { type Frame, FRAME_LONG_SIDE } from '@/recognition/types';
+
+/** A rectangle in frame pixels. It may extend beyond the frame. */
+export type Region = { left: number; top: number; width: number; height: number };
+
+const MIN_FRAME_SIDE = 32;
+
+export function assertValidFrame({ width, height, pixels }: Frame): void {
+  const isValidSide = (side: number): boolean =>
+    Number.isInteger(side) && side >= MIN_FRAME_SIDE && side <= FRAME_LONG_SIDE;
+  if (!isValidSide(width) || !isValidSide(height)) {
+    throw new Error(
+      `Frame is ${width} x ${height} px; each side must be an integer from ${MIN_FRAME_SIDE} to ${FRAME_LONG_SIDE}.`,
+    );
+  }
+  if (pixels.length !== width * height * 3) {
+    throw new Error(
+      `Frame of ${width} x ${height} px has ${pixels.length} bytes; expected ${width * height * 3}.`,
+    );
+  }
+}
+
+export function getCenteredRegion(frame: Frame, width: number, height: number): Region {
+  return { left: (frame.width - width) / 2, top: (frame.height - height) / 2, width, height };
+}
+
+export function getWholeRegion(frame: Frame): Region {
+  return getCenteredRegion(frame, frame.width, frame.height);
+}
+
+/** At `scale` 1, the largest square inside the frame. */
+export function getCenteredSquare(frame: Frame, scale = 1): Region {
+  const side = Math.min(frame.width, frame.height) * scale;
+  return getCenteredRegion(frame, side, side);
+}
+
+export function getArea(region: Region): number {
+  return region.width * region.height;
+}
+
+export function getIntersectionArea(first: Region, second: Region): number {
+  const width =
+    Math.min(first.left + first.width, second.left + second.width) -
+    Math.max(first.left, second.left);
+  const height =
+    Math.min(first.top + first.height, second.top + second.height) -
+    Math.max(first.top, second.top);
+  return Math.max(width, 0) * Math.max(height, 0);
+}

@@ -1,0 +1,35 @@
+import { findBodyRegion } from '@/recognition/body';
+import { findDominantColor } from '@/recognition/color';
+import { countInstances } from '@/recognition/counting';
+import { assertValidFrame } from '@/recognition/frame';
+import { findQualityProblem } from '@/recognition/frame-quality';
+import { createModelRunner } from '@/recognition/model-runner';
+import { nameItems } from '@/recognition/naming';
+import { MODEL_NAMES, type ModelRuntime, type Recognizer } from '@/recognition/types';
+
+export function createRecognizer(runtime: ModelRuntime): Recognizer {
+  const runModel = createModelRunner(runtime);
+
+  return {
+    async loadModels() {
+      await Promise.all(MODEL_NAMES.map((name) => runtime.loadModel(name)));
+    },
+
+    async recognizeFrame(frame, request) {
+      assertValidFrame(frame);
+      const problem = findQualityProblem(frame);
+      if (problem !== null) return { status: problem };
+
+      return {
+        status: 'analyzed',
+        // Every request names objects, so that a hazard in view never earns a cheer.
+        items: await nameItems(runModel, frame),
+        colorKey: request.kind === 'color' ? findDominantColor(frame) : null,
+        instanceCount:
+          request.kind === 'count' ? await countInstances(runModel, frame, request.vocabKey) : 0,
+        bodyRegion:
+          request.kind === 'body' ? await findBodyRegion(runModel, frame, request.region) : null,
+      };
+    },
+  };
+}
