@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { mapValues } from 'remeda';
 
+import { MYSTERIES } from '@/content/adventures';
 import {
   AVATAR_EMOJI_NAMES,
   MODE_EMOJI_NAMES,
@@ -30,6 +31,9 @@ function readDrawings(group: string): Record<string, string> {
 export function listPictureSources(): PictureSource[] {
   const svgsByGroup: Record<string, Record<string, string>> = {
     avatar: mapValues(AVATAR_EMOJI_NAMES, getEmojiSvg),
+    clue: Object.fromEntries(
+      MYSTERIES.map(({ vocabKey, cluePicture }) => [vocabKey, getEmojiSvg(cluePicture)]),
+    ),
     flag: Object.fromEntries(FLAG_COUNTRY_CODES.map((code) => [code, getFlagSvg(code)])),
     mode: mapValues(MODE_EMOJI_NAMES, getEmojiSvg),
     ui: { ...mapValues(UI_EMOJI_NAMES, getEmojiSvg), ...readDrawings('ui') },
