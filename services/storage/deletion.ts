@@ -1,4 +1,4 @@
-import { encodeValue } from '@/services/storage/format';
+import { encodeValue, STORAGE_KEYS } from '@/services/storage/format';
 import { removeQuarantinedTexts } from '@/services/storage/quarantine';
 import {
   isProfile,
@@ -6,6 +6,7 @@ import {
   writeSettings,
   type Repositories,
 } from '@/services/storage/repositories';
+import { runAllSteps } from '@/services/storage/run-all-steps';
 import type { KeyValueStore } from '@/services/types';
 
 // The store is atomic per key only. So a deletion is committed by a single write, and the
@@ -27,18 +28,35 @@ export async function finishProfileDeletions(
   const tombstones = (await repositories.profiles.readRecords()).filter(
     (entry) => !isProfile(entry),
   );
-  for (const { id } of tombstones) {
-    const [settings] = await repositories.settings.readRecords();
-    if (settings?.activeChildId === id) {
-      const [nextProfile] = await readProfiles(repositories);
-      await writeSettings(repositories, { activeChildId: nextProfile?.id ?? null });
-    }
-    await repositories.finds.removeChildRecords(id);
-    await repositories.sessions.removeChildRecords(id);
+  await runAllSteps(
+    tombstones.map(
+      ({ id }) =>
+        () =>
+          removeChildData(store, repositories, id),
+    ),
+  );
+}
+
+async function removeChildData(
+  store: KeyValueStore,
+  repositories: Repositories,
+  childId: string,
+): Promise<void> {
+  await runAllSteps([
+    () => replaceActiveChild(repositories, childId),
+    () => repositories.finds.removeChildRecords(childId),
+    () => repositories.sessions.removeChildRecords(childId),
     // After the records, because reading their keys can add to the quarantine.
-    await removeQuarantinedTexts(store, id);
-    await repositories.profiles.removeRecords((entry) => entry.id === id);
-  }
+    () => removeQuarantinedTexts(store, childId),
+  ]);
+  await repositories.profiles.removeRecords(({ id }) => id === childId);
+}
+
+async function replaceActiveChild(repositories: Repositories, childId: string): Promise<void> {
+  const [settings] = await repositories.settings.readRecords();
+  if (settings?.activeChildId !== childId) return;
+  const [nextProfile] = await readProfiles(repositories);
+  await writeSettings(repositories, { activeChildId: nextProfile?.id ?? null });
 }
 
 export function commitErase(store: KeyValueStore): Promise<void> {
@@ -50,7 +68,8 @@ export async function isEraseCommitted(store: KeyValueStore): Promise<boolean> {
 }
 
 export async function removeAllKeys(store: KeyValueStore): Promise<void> {
-  const dataKeys = (await store.getAllKeys()).filter((key) => key !== ERASE_MARKER_KEY);
-  for (const key of dataKeys) await store.removeItem(key);
-  await store.removeItem(ERASE_MARKER_KEY);
+  // Where no marker could be written, the remaining profiles show that the erase is incomplete.
+  const lastKeys = [STORAGE_KEYS.profiles, ERASE_MARKER_KEY];
+  const otherKeys = (await store.getAllKeys()).filter((key) => !lastKeys.includes(key));
+  for (const key of [...otherKeys, ...lastKeys]) await store.removeItem(key);
 }

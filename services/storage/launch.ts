@@ -1,20 +1,22 @@
 import { finishProfileDeletions } from '@/services/storage/deletion';
-import { ignoreReportedError, type MonitoredStore } from '@/services/storage/monitored-store';
+import type { MonitoredStore } from '@/services/storage/monitored-store';
 import { hasQuarantineNotice } from '@/services/storage/quarantine';
 import type { Repositories } from '@/services/storage/repositories';
+import { runAllSteps } from '@/services/storage/run-all-steps';
 
-/** Each step runs even if an earlier one failed, so one unreadable key hides nothing else. */
-export async function loadLaunchData(
+export function loadLaunchData(
   store: MonitoredStore,
   repositories: Repositories,
   now: Date,
 ): Promise<void> {
-  await repositories.profiles.readRecords().catch(ignoreReportedError);
-  await repositories.settings.readRecords().catch(ignoreReportedError);
-  await repositories.entitlementCache.readRecords().catch(ignoreReportedError);
-  await restoreQuarantineProblem(store).catch(ignoreReportedError);
-  await finishProfileDeletions(store, repositories).catch(ignoreReportedError);
-  await abandonActiveSessions(repositories, now).catch(ignoreReportedError);
+  return runAllSteps([
+    () => repositories.profiles.readRecords(),
+    () => repositories.settings.readRecords(),
+    () => repositories.entitlementCache.readRecords(),
+    () => restoreQuarantineProblem(store),
+    () => finishProfileDeletions(store, repositories),
+    () => abandonActiveSessions(repositories, now),
+  ]);
 }
 
 async function restoreQuarantineProblem(store: MonitoredStore): Promise<void> {

@@ -1,4 +1,5 @@
 import { encodeValue, formatNumberedKey, listKeyIndexes } from '@/services/storage/format';
+import { runAllSteps } from '@/services/storage/run-all-steps';
 import type { KeyValueStore } from '@/services/types';
 
 const KEY_PREFIX = 'quarantine:';
@@ -27,10 +28,12 @@ export async function quarantineTexts(
 
 export async function removeQuarantinedTexts(store: KeyValueStore, childId: string): Promise<void> {
   const keys = (await store.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  for (const key of keys) {
-    const text = await store.getItem(key);
-    if (text?.includes(childId)) await store.removeItem(key);
-  }
+  await runAllSteps(
+    keys.map((key) => async () => {
+      const text = await store.getItem(key);
+      if (text?.includes(childId)) await store.removeItem(key);
+    }),
+  );
 }
 
 export async function hasQuarantineNotice(store: KeyValueStore): Promise<boolean> {

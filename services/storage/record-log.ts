@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { formatNumberedKey, listKeyIndexes, MAX_RECORDS_PER_KEY } from '@/services/storage/format';
 import type { MonitoredStore } from '@/services/storage/monitored-store';
 import { applyChanges, RecordList } from '@/services/storage/record-list';
+import { runAllSteps } from '@/services/storage/run-all-steps';
 
 const RECENT_KEY_COUNT = 2;
 
@@ -46,16 +47,23 @@ export class RecordLog<Item extends ChildRecord> {
   }
 
   async removeChildRecords(childId: string): Promise<void> {
-    for (const index of await this.getKeyIndexes()) {
-      await this.getList(index).removeRecords((record) => record.childId === childId);
-    }
+    const lists = (await this.getKeyIndexes()).map((index) => this.getList(index));
+    await runAllSteps(
+      lists.map((list) => () => list.removeRecords((record) => record.childId === childId)),
+    );
   }
 
-  /** Every child's records in the two newest keys. */
+  /** Every child's records in the two newest keys. A key that cannot be read is left out. */
   async readRecentRecords(): Promise<Item[]> {
     const indexes = (await this.getKeyIndexes()).slice(-RECENT_KEY_COUNT);
     let records: Item[] = [];
-    for (const index of indexes) records = records.concat(await this.getList(index).readRecords());
+    for (const index of indexes) {
+      records = records.concat(
+        await this.getList(index)
+          .readRecords()
+          .catch(() => []),
+      );
+    }
     return records;
   }
 
