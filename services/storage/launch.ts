@@ -16,6 +16,8 @@ export function loadLaunchData(
     () => restoreQuarantineProblem(store),
     () => finishProfileDeletions(store, repositories),
     () => abandonActiveSessions(repositories, now),
+    // Fills the cache that task choice reads.
+    () => repositories.finds.readRecentRecords(),
   ]);
 }
 

@@ -73,8 +73,7 @@ describe('invalid record', () => {
   });
 
   test('blocks writes to its key while there is no room for the copy', async () => {
-    const { store, database } = await openStorage(entries);
-    store.faults.capacityBytes = store.getByteCount();
+    const { store, database } = await openStorage(entries, { capacityBytes: 0 });
 
     await expect(database.removeFind(validFinds[0].id)).rejects.toThrow('full');
     expect(store.getEntries().finds).toBe(entries.finds);

@@ -47,10 +47,9 @@ export class RecordLog<Item extends ChildRecord> {
   }
 
   async removeChildRecords(childId: string): Promise<void> {
-    const lists = (await this.getKeyIndexes()).map((index) => this.getList(index));
-    await runAllSteps(
-      lists.map((list) => () => list.removeRecords((record) => record.childId === childId)),
-    );
+    const removeFromKey = (index: number): Promise<void> =>
+      this.getList(index).removeRecords((record) => record.childId === childId);
+    await runAllSteps((await this.getKeyIndexes()).map((index) => () => removeFromKey(index)));
   }
 
   /** Every child's records in the two newest keys. A key that cannot be read is left out. */
@@ -67,10 +66,11 @@ export class RecordLog<Item extends ChildRecord> {
     return records;
   }
 
+  /** Reads every key from the store and caches none, so memory does not grow with the log. */
   async readChildRecords(childId: string): Promise<Item[]> {
     const childRecords: Item[] = [];
     for (const index of await this.getKeyIndexes()) {
-      const records = await this.getList(index).readRecords();
+      const records = await this.createList(index).readRecords();
       childRecords.push(...records.filter((record) => record.childId === childId));
     }
     return childRecords;
@@ -89,11 +89,15 @@ export class RecordLog<Item extends ChildRecord> {
     return this.keyIndexes;
   }
 
+  /** Only the lists of the newest keys are kept. */
   private getList(index: number): RecordList<Item> {
-    const list =
-      this.listsByIndex.get(index) ??
-      new RecordList(this.store, formatNumberedKey(this.baseKey, index), this.schema);
-    this.listsByIndex.set(index, list);
+    const list = this.listsByIndex.get(index) ?? this.createList(index);
+    const oldestRecentIndex = this.keyIndexes?.at(-RECENT_KEY_COUNT) ?? 0;
+    if (index >= oldestRecentIndex) this.listsByIndex.set(index, list);
     return list;
+  }
+
+  private createList(index: number): RecordList<Item> {
+    return new RecordList(this.store, formatNumberedKey(this.baseKey, index), this.schema);
   }
 }
