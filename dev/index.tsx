@@ -1,14 +1,17 @@
 import 'react-native-get-random-values';
 
 import { registerRootComponent } from 'expo';
-import { lazy } from 'react';
+import { lazy, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 
-// The phone's services bind to native modules at import time, so only one side is ever loaded.
-const DevApp = lazy(async () =>
-  Platform.OS === 'web'
-    ? { default: (await import('@/dev/browser/browser-app')).BrowserApp }
-    : { default: (await import('@/dev/phone-app')).PhoneApp },
-);
+/** The phone's services bind to native modules at import time, so only one variant is loaded. */
+async function loadDevApp(): Promise<ComponentType> {
+  if (Platform.OS !== 'web') return (await import('@/dev/phone-app')).PhoneApp;
+  if (window.standInOptions)
+    return (await import('@/dev/browser/scripted-preview')).ScriptedPreview;
+  return (await import('@/dev/browser/interactive-preview')).InteractivePreview;
+}
+
+const DevApp = lazy(async () => ({ default: await loadDevApp() }));
 
 registerRootComponent(() => <DevApp />);

@@ -14,6 +14,7 @@ declare global {
 
 window.standIns = createStandIns(window.standInOptions);
 
-export function BrowserApp(): ReactElement {
+/** The app on the stand-ins that the Jest tests use, for screenshots of any state. */
+export function ScriptedPreview(): ReactElement {
   return <App services={window.standIns} />;
 }
