@@ -1,27 +1,10 @@
 import { mapValues } from 'remeda';
 
-import type { BodyRegion, Category, Language, SafetyClass, SpeechLevel } from '@/content/enums';
+import type { Language } from '@/content/enums';
 import { getFirstLetter } from '@/content/first-letter';
 import recognizerLabels from '@/content/recognizer-labels.json';
+import type { VocabRecord } from '@/content/schemas';
 import vocabularyRecords from '@/content/vocabulary.json';
-
-/** One entry of vocabulary.json. */
-export type VocabRecord = {
-  key: string;
-  category: Category;
-  safetyClass: SafetyClass;
-  minLevel: SpeechLevel;
-  /** Age in months at which half of English-learning children say the word. */
-  acquisitionMonth: number;
-  /** True for the name of a group of items, such as "clothes". */
-  isGeneral: boolean;
-  /** Highest count that Numbers may request; null if the word is not countable. */
-  maxCount: number | null;
-  /** Null outside category `body`, and for body parts that no model detects. */
-  bodyRegion: BodyRegion | null;
-  /** Without an article. */
-  words: Record<Language, string>;
-};
 
 type RecognizerEntry = { labels: string[]; isReliablyRecognized: boolean };
 
