@@ -1,13 +1,17 @@
 import type { Language } from '@/content/enums';
 import type { UtteranceFile } from '@/content/schemas';
 import en from '@/content/utterances/en.json';
+import es from '@/content/utterances/es.json';
+import fr from '@/content/utterances/fr.json';
+import it from '@/content/utterances/it.json';
+import pt from '@/content/utterances/pt.json';
 
 export const UTTERANCE_FILES: Record<Language, UtteranceFile> = {
   en,
-  es: en,
-  fr: en,
-  pt: en,
-  it: en,
+  es,
+  fr,
+  pt,
+  it,
   de: en,
   nl: en,
   ko: en,
