@@ -21,7 +21,7 @@ const color = {
 /** The face and the bottom edge of a button, tile or card. */
 const tone = {
   white: { face: color.white, edge: '#BFD3FB' },
-  selected: { face: color.skyTint, edge: '#9DBDFA' },
+  selected: { face: color.skyTint, edge: color.sky },
   primary: { face: '#FFCB2E', edge: '#E39A0B' },
   success: { face: '#3DD082', edge: '#1FA866' },
   coral: { face: '#FFE0DB', edge: '#FF9C8F' },
