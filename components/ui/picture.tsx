@@ -5,8 +5,8 @@ import { type StyleProp, StyleSheet } from 'react-native';
 import { PICTURES } from '@/assets/pictures';
 import { THEME } from '@/constants/theme';
 
-/** Vocabulary keys are plain strings, so a test checks the `word/` and `clue/` names instead. */
-export type PictureName = keyof typeof PICTURES | `word/${string}` | `clue/${string}`;
+/** Vocabulary keys are plain strings, so a test checks the names that contain one. */
+export type PictureName = keyof typeof PICTURES | `${'word' | 'clue' | 'story'}/${string}`;
 
 const SOURCE_BY_NAME: Partial<Record<PictureName, number>> = PICTURES;
 

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { mapValues } from 'remeda';
+import { mapValues, pick } from 'remeda';
 
-import { MYSTERIES } from '@/content/adventures';
+import { MYSTERIES, STORIES } from '@/content/adventures';
 import {
   AVATAR_EMOJI_NAMES,
   MODE_EMOJI_NAMES,
@@ -11,6 +11,7 @@ import {
   WORD_EMOJI_NAMES,
 } from '@/scripts/pictures/emoji-names';
 import { getEmojiSvg, getFlagSvg } from '@/scripts/pictures/icon-sets';
+import { addInkOutline } from '@/scripts/pictures/ink-outline';
 
 /** `name` is `<group>/<key>`, which is also the picture's path below assets/pictures/. */
 export type PictureSource = { name: string; svg: string };
@@ -29,6 +30,8 @@ function readDrawings(group: string): Record<string, string> {
 }
 
 export function listPictureSources(): PictureSource[] {
+  const wordSvgs = { ...mapValues(WORD_EMOJI_NAMES, getEmojiSvg), ...readDrawings('word') };
+  const storyStepKeys = Object.values(STORIES).flatMap(({ stepKeys }) => stepKeys);
   const svgsByGroup: Record<string, Record<string, string>> = {
     avatar: mapValues(AVATAR_EMOJI_NAMES, getEmojiSvg),
     clue: Object.fromEntries(
@@ -36,8 +39,9 @@ export function listPictureSources(): PictureSource[] {
     ),
     flag: Object.fromEntries(FLAG_COUNTRY_CODES.map((code) => [code, getFlagSvg(code)])),
     mode: mapValues(MODE_EMOJI_NAMES, getEmojiSvg),
+    story: mapValues(pick(wordSvgs, storyStepKeys), addInkOutline),
     ui: { ...mapValues(UI_EMOJI_NAMES, getEmojiSvg), ...readDrawings('ui') },
-    word: { ...mapValues(WORD_EMOJI_NAMES, getEmojiSvg), ...readDrawings('word') },
+    word: wordSvgs,
   };
   return Object.entries(svgsByGroup).flatMap(([group, svgs]) =>
     Object.entries(svgs).map(([key, svg]) => ({ name: `${group}/${key}`, svg })),

@@ -1,0 +1,74 @@
+import { type ReactElement, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Kiko, type KikoPose } from '@/components/character/kiko';
+import { PopIn } from '@/components/reward/pop-in';
+import { Drift } from '@/components/story/drift';
+import { SceneLayer } from '@/components/story/scene-layer';
+import { SCENES } from '@/components/story/scenes';
+import { fitStage, getSpotFrame, type Size, STAGE } from '@/components/story/stage';
+import { Picture } from '@/components/ui/picture';
+import type { StoryKey } from '@/content/enums';
+
+type Props = {
+  storyKey: StoryKey;
+  /** Vocabulary keys of the step objects that have been found. */
+  foundKeys: readonly string[];
+  pose: KikoPose;
+  isSpeaking?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Fills the box that `style` gives it, or its parent without one. */
+export function StoryScene({
+  storyKey,
+  foundKeys,
+  pose,
+  isSpeaking = false,
+  style,
+}: Props): ReactElement {
+  const [measuredBox, setMeasuredBox] = useState<Size | null>(null);
+  const { Background, DriftingLayer, Foreground, drift, kikoSpot, spotByVocabKey } =
+    SCENES[storyKey];
+  const box = measuredBox ?? STAGE;
+  const layout = fitStage(box);
+  const foundSpots = Object.entries(spotByVocabKey).filter(([key]) => foundKeys.includes(key));
+
+  return (
+    <View
+      testID={`story-scene-${storyKey}`}
+      style={[styles.box, style ?? styles.fill, !measuredBox && styles.unmeasured]}
+      onLayout={({
+        nativeEvent: {
+          layout: { width, height },
+        },
+      }) => {
+        // A screen that is covered by another can report an empty box.
+        if (width > 0 && height > 0) setMeasuredBox({ width, height });
+      }}
+    >
+      <SceneLayer box={box} Content={Background} />
+      <Drift amplitudeX={drift.x * layout.scale} amplitudeY={drift.y * layout.scale}>
+        <SceneLayer box={box} Content={DriftingLayer} />
+      </Drift>
+      <View style={[styles.spot, getSpotFrame(kikoSpot, layout)]}>
+        <Kiko pose={pose} size={kikoSpot.size * layout.scale} isSpeaking={isSpeaking} />
+      </View>
+      {Foreground && <SceneLayer box={box} Content={Foreground} />}
+      {foundSpots.map(([key, spot]) => (
+        <View key={key} style={[styles.spot, getSpotFrame(spot, layout)]}>
+          <PopIn>
+            <Picture name={`story/${key}`} size={spot.size * layout.scale} />
+          </PopIn>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { overflow: 'hidden', pointerEvents: 'none' },
+  fill: { flex: 1 },
+  unmeasured: { opacity: 0 },
+  spot: { position: 'absolute', alignItems: 'center', justifyContent: 'flex-end' },
+});
