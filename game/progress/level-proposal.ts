@@ -1,6 +1,6 @@
 import { addWeeks, subWeeks } from 'date-fns';
 
-import { SPEECH_LEVELS, type SpeechLevel } from '@/content/enums';
+import type { SpeechLevel } from '@/content/enums';
 import { getWeekInterval, getWeekStart, isInInterval } from '@/game/progress/weeks';
 import type { ChildProfile, Find } from '@/services/storage/records';
 
@@ -9,14 +9,21 @@ const MIN_ATTEMPTS_PER_WEEK = 10;
 const CORRECT_RATIO_THRESHOLD = 0.8;
 const WEEKS_BETWEEN_PROPOSALS = 4;
 
-export type LevelProposal = { reason: 'results' | 'age'; nextLevel: SpeechLevel };
+type NextLevel = Exclude<SpeechLevel, 'firstWords'>;
+
+const NEXT_LEVELS: Partial<Record<SpeechLevel, NextLevel>> = {
+  firstWords: 'phrases',
+  phrases: 'sentences',
+};
+
+export type LevelProposal = { reason: 'results' | 'age'; nextLevel: NextLevel };
 
 export function getLevelProposal(
   profile: ChildProfile,
   finds: Find[],
   now: Date,
 ): LevelProposal | null {
-  const nextLevel = SPEECH_LEVELS[SPEECH_LEVELS.indexOf(profile.speechLevel) + 1];
+  const nextLevel = NEXT_LEVELS[profile.speechLevel];
   if (!nextLevel) return null;
   if (profile.hasAgeIncreased) return { reason: 'age', nextLevel };
   if (wasReviewedRecently(profile, now)) return null;
