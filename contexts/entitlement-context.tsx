@@ -12,6 +12,7 @@ import {
   type EntitlementStatus,
 } from '@/game/entitlement';
 import { useLifecycle } from '@/hooks/use-lifecycle';
+import { useSaveSettings } from '@/hooks/use-save-settings';
 import type { EntitlementCache } from '@/services/storage/records';
 import type { Entitlement } from '@/services/types';
 
@@ -39,6 +40,7 @@ type Props = { children: ReactNode };
 export function EntitlementProvider({ children }: Props): ReactNode {
   const { billing, connectivity } = useServices();
   const database = useDatabase();
+  const saveSettings = useSaveSettings();
   const { entitlementCache: storedCache, settings } = useDatabaseSnapshot();
   // The last reply and the dismissal are also held in memory, so they apply when a write fails.
   const [lastReply, setLastReply] = useState<EntitlementCache | null>(null);
@@ -69,12 +71,12 @@ export function EntitlementProvider({ children }: Props): ReactNode {
 
   function armLapseNotice(): void {
     setIsLapseNoticeDismissed(false);
-    database.updateSettings({ isLapseNoticeArmed: true }).catch(doNothing());
+    void saveSettings({ isLapseNoticeArmed: true });
   }
 
   function dismissLapseNotice(): void {
     setIsLapseNoticeDismissed(true);
-    database.updateSettings({ isLapseNoticeArmed: false }).catch(doNothing());
+    void saveSettings({ isLapseNoticeArmed: false });
   }
 
   async function requestEntitlement(): Promise<Entitlement> {

@@ -75,6 +75,7 @@ export function useGateChallenge(onPass: () => void): GateChallenge {
   }, [hasLock]);
 
   function submitAnswer(): void {
+    if (answer === '') return;
     const time = new Date();
     setAnswer('');
     if (isAnswerCorrect(question, answer)) {

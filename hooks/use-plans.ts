@@ -1,17 +1,19 @@
 import pTimeout from 'p-timeout';
 import { useEffect, useState } from 'react';
+import { hasAtLeast } from 'remeda';
 
 import { useServices } from '@/contexts/services-context';
 import { STORE_TIMEOUT_MS } from '@/game/entitlement';
 import type { Plan, Services } from '@/services/types';
 
-export type PlansState =
-  { status: 'loading' | 'offline' | 'unreachable' | 'empty' } | { status: 'loaded'; plans: Plan[] };
+type PlansState =
+  | { status: 'loading' | 'offline' | 'unreachable' | 'empty' }
+  | { status: 'loaded'; plans: [Plan, ...Plan[]] };
 
 async function loadPlans({ billing, connectivity }: Services): Promise<PlansState> {
   if (!(await connectivity.isOnline())) return { status: 'offline' };
   const plans = await billing.getPlans();
-  return plans.length > 0 ? { status: 'loaded', plans } : { status: 'empty' };
+  return hasAtLeast(plans, 1) ? { status: 'loaded', plans } : { status: 'empty' };
 }
 
 export function usePlans(): { plansState: PlansState; reloadPlans(): void } {
