@@ -1,4 +1,5 @@
 import type { Language } from '@/content/enums';
+import { getCyclicValue } from '@/game/random';
 import { findCurrentMatch, isSearchPhase, type RoundState } from '@/game/round/round-state';
 import {
   enterEnding,
@@ -10,6 +11,11 @@ import {
 import { translateLetterTask } from '@/game/tasks/letter-tasks';
 import type { Task } from '@/game/tasks/task';
 import { createExploreTask } from '@/game/tasks/task-generators';
+
+/** The language after `language` in the child's cycle; `language` itself if it is the only one. */
+export function getNextLanguage(languages: Language[], language: Language): Language {
+  return getCyclicValue(languages, languages.indexOf(language) + 1);
+}
 
 /** Translates the open task and the later ones. A task that is already found keeps its language. */
 function translateTasks(state: RoundState, language: Language): Task[] {

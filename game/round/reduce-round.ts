@@ -162,6 +162,7 @@ export function reduceRound(state: RoundState, event: RoundEvent): RoundState {
     case 'paused':
       return pauseRound(state);
     case 'abandoned':
-      return { ...state, phase: 'abandoned', cue: null };
+      // Every task is over once a story's ending plays, so leaving then abandons nothing.
+      return { ...state, phase: phase === 'storyEnding' ? 'completed' : 'abandoned', cue: null };
   }
 }

@@ -2,39 +2,40 @@ import { groupBy, sortBy } from 'remeda';
 
 import type { Language } from '@/content/enums';
 import { getVocabItem, isRequestableByName, VOCABULARY } from '@/content/vocabulary';
-import {
-  canRequestWord,
-  chooseTargets,
-  STARTER_KEYS,
-  type ChoiceContext,
-} from '@/game/tasks/target-choice';
+import { chooseTargets, STARTER_KEYS, type ChoiceContext } from '@/game/tasks/target-choice';
 import { createTask, isObjectWord, type Task } from '@/game/tasks/task';
 import type { ChildProfile } from '@/services/storage/records';
 
 const MIN_WORDS_PER_LETTER = 2;
 
 const LETTER_WORDS = sortBy(
-  VOCABULARY.filter((item) => isObjectWord(item) && isRequestableByName(item)),
+  VOCABULARY.filter(
+    (item) => isObjectWord(item) && item.safetyClass === 'requestable' && !item.isGeneral,
+  ),
   (item) => item.acquisitionMonth,
 );
 
 type LetterOption = { letter: string; hintKey: string };
 
-/** The letters that can be offered, by the acquisition order of their earliest word. */
+/**
+ * The letters with two requestable words in this home, of which the models reliably find at least
+ * one, the hint. Ordered by the acquisition of their earliest word.
+ */
 export function listLetterOptions(profile: ChildProfile, language: Language): LetterOption[] {
   const itemsByLetter = groupBy(
-    LETTER_WORDS.filter((item) => canRequestWord(item, profile)),
+    LETTER_WORDS.filter(({ key }) => !profile.excludedWordKeys.includes(key)),
     (item) => item.firstLetter[language],
   );
-  return Object.entries(itemsByLetter)
-    .filter(([, items]) => items.length >= MIN_WORDS_PER_LETTER)
-    .map(([letter, items]) => {
-      const hintItem =
-        items.find(({ key }) => profile.focusWordKeys.includes(key)) ??
-        items.find(({ key }) => STARTER_KEYS.includes(key)) ??
-        items[0];
-      return { letter, hintKey: hintItem.key };
-    });
+  return Object.entries(itemsByLetter).flatMap(([letter, items]) => {
+    const reliableItems = items.filter(isRequestableByName);
+    const hintItem =
+      reliableItems.find(({ key }) => profile.focusWordKeys.includes(key)) ??
+      reliableItems.find(({ key }) => STARTER_KEYS.includes(key)) ??
+      reliableItems[0];
+    return hintItem && items.length >= MIN_WORDS_PER_LETTER
+      ? [{ letter, hintKey: hintItem.key }]
+      : [];
+  });
 }
 
 function createLetterTask({ letter, hintKey }: LetterOption, language: Language): Task {
