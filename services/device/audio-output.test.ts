@@ -4,7 +4,7 @@ import { createAudioOutput } from '@/services/device/audio-output';
 import { createMicrophoneMeter } from '@/services/device/microphone-meter';
 import { audioState, resetAudioState } from '@/tests/device/fake-expo-audio';
 
-jest.mock('expo-audio', () => jest.requireActual('@/tests/device/fake-expo-audio'));
+jest.mock('expo-audio', () => jest.requireActual('@/tests/device/fake-expo-audio').fakeExpoAudio);
 jest.mock('expo-speech', () => ({
   VoiceQuality: { Default: 'Default', Enhanced: 'Enhanced' },
   getAvailableVoicesAsync: jest.fn(),

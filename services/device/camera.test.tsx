@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { View } from 'react-native';
 
 import { createCamera } from '@/services/device/camera';
 
@@ -23,7 +24,7 @@ beforeEach(() => {
 function renderPreview() {
   const camera = createCamera();
   const props = { facing: 'back', onReady: jest.fn(), onError: jest.fn() };
-  render(<camera.Preview {...props} />);
+  render(<camera.Preview {...props} />, { wrapper: View });
   return { camera, props };
 }
 

@@ -1,7 +1,7 @@
 import { createClipPlayer } from '@/services/device/clip-player';
 import { audioState, resetAudioState } from '@/tests/device/fake-expo-audio';
 
-jest.mock('expo-audio', () => jest.requireActual('@/tests/device/fake-expo-audio'));
+jest.mock('expo-audio', () => jest.requireActual('@/tests/device/fake-expo-audio').fakeExpoAudio);
 
 beforeEach(() => {
   jest.useFakeTimers();

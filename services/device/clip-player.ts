@@ -3,7 +3,7 @@ import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
 /** A player reports its position every 500 ms while it plays. */
 const STALL_TIMEOUT_MS = 3000;
 
-export type ClipPlayer = {
+type ClipPlayer = {
   /** Replaces the current clip. Resolves when it ends, is stopped or stalls; rejects on an error. */
   playClip(assetId: number): Promise<void>;
   stopClip(): void;

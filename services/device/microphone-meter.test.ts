@@ -1,12 +1,7 @@
 import { createMicrophoneMeter } from '@/services/device/microphone-meter';
-import {
-  AudioRecorder,
-  audioState,
-  requestRecordingPermissionsAsync,
-  resetAudioState,
-} from '@/tests/device/fake-expo-audio';
+import { audioState, fakeExpoAudio, resetAudioState } from '@/tests/device/fake-expo-audio';
 
-jest.mock('expo-audio', () => jest.requireActual('@/tests/device/fake-expo-audio'));
+jest.mock('expo-audio', () => jest.requireActual('@/tests/device/fake-expo-audio').fakeExpoAudio);
 
 beforeEach(resetAudioState);
 
@@ -21,7 +16,7 @@ test('meters through a stream and creates no recorder', async () => {
   const { stream } = await startMeter();
 
   expect(stream.isStreaming).toBe(true);
-  expect(AudioRecorder).not.toHaveBeenCalled();
+  expect(fakeExpoAudio.AudioModule.AudioRecorder).not.toHaveBeenCalled();
 });
 
 test('reports the RMS level in dBFS', async () => {
@@ -128,7 +123,10 @@ test('a second start replaces the first listener', async () => {
 });
 
 test('requests the recording permission', async () => {
-  requestRecordingPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
+  fakeExpoAudio.requestRecordingPermissionsAsync.mockResolvedValue({
+    granted: true,
+    canAskAgain: true,
+  });
 
   await expect(createMicrophoneMeter().requestPermission()).resolves.toBe('granted');
 });

@@ -12,7 +12,7 @@ const SPEECH_BASE_TIMEOUT_MS = 4000;
 /** Sized for Korean, where one character is a syllable. */
 const SPEECH_TIMEOUT_PER_CHARACTER_MS = 250;
 
-export type SpeechSynthesizer = {
+type SpeechSynthesizer = {
   /** Reads the installed voices again. Never rejects. */
   refreshVoices(): Promise<void>;
   findVoiceId(language: Language): Promise<string | undefined>;

@@ -1,6 +1,6 @@
 /**
  * expo-audio as its Swift and Kotlin sources behave.
- * Use: `jest.mock('expo-audio', () => require('@/tests/device/fake-expo-audio'))`.
+ * Use: `jest.mock('expo-audio', () => jest.requireActual('<this file>').fakeExpoAudio)`.
  */
 
 type Listener = (event: unknown) => void;
@@ -111,18 +111,21 @@ class FakeStream extends FakeEmitter {
   }
 }
 
-export const AudioRecorder = jest.fn();
-export const AudioModule = { AudioStream: FakeStream, AudioRecorder };
-export const getRecordingPermissionsAsync = jest.fn();
-export const requestRecordingPermissionsAsync = jest.fn();
-
-export function createAudioPlayer(_source: null, options: unknown) {
+function createAudioPlayer(_source: null, options: unknown) {
   const player = new FakePlayer(options);
   audioState.players.push(player);
   return player;
 }
 
-export async function setAudioModeAsync(mode: { playsInSilentMode?: boolean }) {
+async function setAudioModeAsync(mode: { playsInSilentMode?: boolean }) {
   if (audioState.audioModeError) throw audioState.audioModeError;
   audioState.category = mode.playsInSilentMode ? 'playback' : 'ambient';
 }
+
+export const fakeExpoAudio = {
+  AudioModule: { AudioStream: FakeStream, AudioRecorder: jest.fn() },
+  createAudioPlayer,
+  getRecordingPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync,
+};
