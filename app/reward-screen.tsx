@@ -20,9 +20,7 @@ export function RewardScreen({ navigation, route }: RootScreenProps<'Reward'>): 
 
   useEffect(() => {
     playSoundEffect('fanfare');
-    void speak(
-      createUtterance(language, [hasStickers ? 'shared.rewardIntro' : 'shared.homeGreeting']),
-    );
+    void speak(createUtterance(language, [hasStickers ? 'shared.rewardIntro' : 'shared.findMore']));
   }, [hasStickers, language, playSoundEffect, speak]);
 
   function speakWord(sticker: RewardSticker): void {
@@ -34,10 +32,6 @@ export function RewardScreen({ navigation, route }: RootScreenProps<'Reward'>): 
     if (navigation.isFocused()) navigation.replace('Adventure', route.params.adventure);
   }
 
-  function goHome(): void {
-    if (navigation.isFocused()) navigation.popTo('Home');
-  }
-
   return (
     <Celebration title={t('reward.title', { name })} childName={name} isSpeaking={isSpeaking}>
       {hasStickers ? (
@@ -45,7 +39,11 @@ export function RewardScreen({ navigation, route }: RootScreenProps<'Reward'>): 
       ) : (
         <NoStickers language={language} />
       )}
-      <RewardActions language={language} onHome={goHome} onPlayAgain={playAgain} />
+      <RewardActions
+        language={language}
+        onHome={() => navigation.popTo('Home')}
+        onPlayAgain={playAgain}
+      />
     </Celebration>
   );
 }

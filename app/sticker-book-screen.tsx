@@ -29,11 +29,6 @@ export function StickerBookScreen({ navigation }: RootScreenProps<'StickerBook'>
     maxSize: Math.min(width * 0.075, 48),
   });
 
-  // The screen still takes taps during its exit transition, when it is no longer focused.
-  function goHome(): void {
-    if (navigation.isFocused()) navigation.popTo('Home');
-  }
-
   return (
     <Landscape hasHouse={false} style={styles.screen} testID="sticker-book-screen">
       <View style={[styles.topBar, { marginTop: insets.top + THEME.space.sm }]}>
@@ -41,7 +36,7 @@ export function StickerBookScreen({ navigation }: RootScreenProps<'StickerBook'>
           icon="home"
           size="child"
           accessibilityLabel={t('common.home')}
-          onPress={goHome}
+          onPress={() => navigation.popTo('Home')}
           testID="sticker-book-home-button"
         />
         <OutlinedTitle text={title} size={titleSize} style={styles.title} />

@@ -39,10 +39,6 @@ export function StoryPickerScreen({ navigation }: RootScreenProps<'StoryPicker'>
     if (navigation.isFocused()) navigation.replace('Adventure', { mode: 'stories', storyKey });
   }
 
-  function goHome(): void {
-    if (navigation.isFocused()) navigation.popTo('Home');
-  }
-
   return (
     <Landscape
       horizon={paddingTop + THEME.touchTarget.child + height * KIKO_HEIGHT_RATIO}
@@ -55,7 +51,7 @@ export function StoryPickerScreen({ navigation }: RootScreenProps<'StoryPicker'>
             icon="home"
             size="child"
             accessibilityLabel={t('common.home')}
-            onPress={goHome}
+            onPress={() => navigation.popTo('Home')}
             testID="story-picker-home-button"
           />
           <LanguageButton testID="story-picker-language-button" />

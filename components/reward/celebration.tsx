@@ -1,7 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { clamp } from 'remeda';
 
 import { Kiko } from '@/components/character/kiko';
 import { fitFontSize } from '@/components/reward/fit-font-size';
@@ -12,6 +11,7 @@ import { THEME } from '@/constants/theme';
 
 const MAX_KIKO_WIDTH_RATIO = 0.74;
 const MAX_KIKO_SIZE_DP = 500;
+const MAX_TITLE_SIZE_DP = 72;
 
 type Props = {
   title: string;
@@ -32,13 +32,15 @@ export function Celebration({ title, childName, isSpeaking, children }: Props): 
   const verticalGap = height * 0.018;
   const titleSize = fitFontSize(title, {
     width: width - 2 * THEME.space.lg,
-    minSize: 20,
-    maxSize: clamp(height * 0.048, { min: 30, max: 64 }),
+    minSize: 17,
+    maxSize: Math.min(width * 0.1, height * 0.065, MAX_TITLE_SIZE_DP),
   });
 
   return (
     <Landscape
       horizon={kikoFrame ? kikoFrame.y + kikoFrame.height - kikoSize * 0.04 : '45%'}
+      // On a phone Kiko would cover half of the house.
+      hasHouse={width > THEME.maxContentWidth}
       testID="reward-screen"
     >
       <Confetti isLooping />

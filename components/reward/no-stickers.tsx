@@ -16,7 +16,7 @@ export function NoStickers({ language }: Props): ReactElement {
     <SpeechBubble tail="topLeft" style={styles.bubble} testID="reward-no-stickers">
       <Picture name="mode/explore" size={72} />
       <AppText variant="childTitle" style={styles.text}>
-        {getLine(language, 'shared.homeGreeting').text}
+        {getLine(language, 'shared.findMore').text}
       </AppText>
     </SpeechBubble>
   );

@@ -9,12 +9,12 @@ const MAX_SINGLE_ROW_HEIGHT_RATIO = 0.28;
 
 export type StickerGridLayout = { columnCount: number; stickerWidth: number };
 
-/** One row in landscape or for up to three stickers, and otherwise two. Sizes are in dp. */
+/** One row in landscape or for up to two stickers, and otherwise two. Sizes are in dp. */
 export function getStickerGridLayout(
   stickerCount: number,
   window: { width: number; height: number },
 ): StickerGridLayout {
-  const rowCount = window.width > window.height || stickerCount <= 3 ? 1 : 2;
+  const rowCount = window.width > window.height || stickerCount <= 2 ? 1 : 2;
   const columnCount = Math.ceil(stickerCount / rowCount);
   const gridWidth = window.width - 2 * THEME.space.lg;
   const gridHeight =

@@ -53,8 +53,8 @@ export function StickerCard({
       contentStyle={{ paddingTop: width * 0.06 }}
       testID={`sticker-${vocabKey}`}
     >
-      <Picture name={`word/${vocabKey}`} size={width * 0.62} isSilhouette={!isEarned} />
-      <View style={[styles.word, { height: width * 0.38 }]}>
+      <Picture name={`word/${vocabKey}`} size={width * 0.66} isSilhouette={!isEarned} />
+      <View style={[styles.word, { height: width * 0.36 }]}>
         <AppText
           variant="childLabel"
           size={wordSize}

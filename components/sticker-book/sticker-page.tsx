@@ -41,7 +41,7 @@ export function StickerPage({
   const stickerWidth = getShelfItemWidth(width, columnCount);
 
   return (
-    <FlatList
+    <FlatList<BookSticker[]>
       // A new category starts scrolled to the top.
       key={category}
       data={chunk(stickers, columnCount)}

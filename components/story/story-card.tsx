@@ -38,7 +38,7 @@ export function StoryCard({ storyKey, title, titleSize, onPress }: Props): React
         pose={pose}
         style={styles.scene}
       />
-      <View style={[styles.titleBar, { height: titleSize * 2.5 + THEME.space.sm }]}>
+      <View style={[styles.titleBar, { height: titleSize * 2.5 + THEME.space.md }]}>
         <AppText
           variant="childLabel"
           size={titleSize}

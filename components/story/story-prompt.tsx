@@ -20,7 +20,7 @@ type Props = { language: Language; isSpeaking: boolean; onPress(): void };
 export function StoryPrompt({ language, isSpeaking, onPress }: Props): ReactElement {
   const t = useChildTranslation(language);
   const { soundOn } = useDatabaseSnapshot().settings;
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { text } = getLine(language, 'shared.pickStory');
 
   return (
@@ -35,7 +35,10 @@ export function StoryPrompt({ language, isSpeaking, onPress }: Props): ReactElem
         <>
           <Kiko pose="wave" size={height * KIKO_HEIGHT_RATIO} isSpeaking={isSpeaking} />
           <SpeechBubble style={[styles.bubble, isPressed && styles.pressedBubble]}>
-            <AppText variant="childBody" style={styles.text}>
+            <AppText
+              variant={width > THEME.maxContentWidth ? 'childTitle' : 'childBody'}
+              style={styles.text}
+            >
               {text}
             </AppText>
             <Icon
