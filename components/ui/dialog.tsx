@@ -5,10 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RaisedSurface } from '@/components/ui/raised-surface';
 import { THEME } from '@/constants/theme';
+import { useLifecycle } from '@/hooks/use-lifecycle';
 
 type Props = {
   isVisible: boolean;
-  /** Called by Android's back button. */
+  /** Called by Android's back button, and when the app goes to the background. */
   onClose(): void;
   testID?: string;
   children: ReactNode;
@@ -17,6 +18,10 @@ type Props = {
 /** A card over a dimmed screen. It scrolls when it is taller than the screen. */
 export function Dialog({ isVisible, onClose, testID, children }: Props): ReactElement | null {
   const insets = useSafeAreaInsets();
+  // Backgrounding closes the parent gate, and an open Modal would stay on top of it.
+  useLifecycle((state) => {
+    if (state === 'background' && isVisible) onClose();
+  });
   if (!isVisible) return null;
 
   return (

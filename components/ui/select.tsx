@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { AppText, getFontStyle, MAX_PARENT_FONT_SCALE } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { THEME } from '@/constants/theme';
+import { useLifecycle } from '@/hooks/use-lifecycle';
 
 type SelectOption<Value> = {
   value: Value;
@@ -37,6 +38,11 @@ export function Select<Value extends string | number>({
   hasError = false,
   testID = 'select',
 }: Props<Value>): ReactElement {
+  const dropdown = useRef<IDropdownRef>(null!);
+  // Backgrounding closes the parent gate, and the open list would stay on top of it.
+  useLifecycle((state) => {
+    if (state === 'background') dropdown.current.close();
+  });
   const selectedOption = options.find((option) => option.value === value);
   // Dropdown deep-compares and mutates its items, so they hold no React elements.
   const items = options.map((option, optionIndex) => ({
@@ -51,6 +57,7 @@ export function Select<Value extends string | number>({
   return (
     <View style={[styles.frame, hasError && styles.invalidFrame]}>
       <Dropdown
+        ref={dropdown}
         data={items}
         value={selectedOption ? `${testID}-${selectedOption.value}` : null}
         labelField="label"

@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { useRef, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { pick } from 'remeda';
+import { v4 as createUuid } from 'uuid';
+
+import { useDatabase } from '@/contexts/database-context';
+import {
+  buildProfile,
+  FORM_ERROR_CODES,
+  getEmptyFormValues,
+  getProfileChanges,
+  MAX_NAME_LENGTH,
+  profileFormSchema,
+  type ProfileFormValues,
+} from '@/game/profile-form';
+import type { ChildProfile } from '@/services/storage/records';
+
+type ProfileForm = {
+  form: UseFormReturn<ProfileFormValues>;
+  hasSaveFailed: boolean;
+  /** Validates and stores the form. Ignored while a save is running. */
+  saveProfile(onSaved: () => void): Promise<void>;
+};
+
+export function getErrorText(t: TFunction, message: string | undefined): string | undefined {
+  const code = FORM_ERROR_CODES.find((errorCode) => errorCode === message);
+  return code && t(`profiles.errors.${code}`, { maxLength: MAX_NAME_LENGTH });
+}
+
+/** Edits `profile`, or a new child without it. Saving twice updates the same child. */
+export function useProfileForm(profile?: ChildProfile): ProfileForm {
+  const database = useDatabase();
+  const [childId] = useState(() => profile?.id ?? createUuid());
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const isSaving = useRef(false);
+  const form = useForm<ProfileFormValues>({
+    resolver: zodResolver(profileFormSchema),
+    mode: 'onChange',
+    defaultValues: profile
+      ? pickFormValues(profile)
+      : getEmptyFormValues(database.getSnapshot().profiles),
+  });
+
+  function writeProfile(values: ProfileFormValues): Promise<void> {
+    const storedProfile = database.getSnapshot().profiles.find(({ id }) => id === childId);
+    return storedProfile
+      ? database.updateProfile(childId, getProfileChanges(storedProfile, values, new Date()))
+      : database.createProfile(buildProfile(values, childId, new Date()));
+  }
+
+  async function saveProfile(onSaved: () => void): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    setHasSaveFailed(false);
+    await form.handleSubmit((values) =>
+      writeProfile(values).then(onSaved, () => setHasSaveFailed(true)),
+    )();
+    isSaving.current = false;
+  }
+
+  return { form, hasSaveFailed, saveProfile };
+}
+
+function pickFormValues(profile: ChildProfile): ProfileFormValues {
+  return pick(profile, profileFormSchema.keyof().options);
+}
