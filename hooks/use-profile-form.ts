@@ -39,7 +39,7 @@ export function useProfileForm(profile?: ChildProfile): ProfileForm {
     resolver: zodResolver(profileFormSchema),
     mode: 'onChange',
     defaultValues: profile
-      ? pickFormValues(profile)
+      ? pick(profile, profileFormSchema.keyof().options)
       : getEmptyFormValues(database.getSnapshot().profiles),
   });
 
@@ -61,8 +61,4 @@ export function useProfileForm(profile?: ChildProfile): ProfileForm {
   }
 
   return { form, hasSaveFailed, saveProfile };
-}
-
-function pickFormValues(profile: ChildProfile): ProfileFormValues {
-  return pick(profile, profileFormSchema.keyof().options);
 }
