@@ -48,7 +48,11 @@ export function RoundView({ round, navigation, route }: Props): ReactElement {
         controller={controller}
         onOpenSettings={() => navigation.navigate('Parent', { destination: 'systemSettings' })}
       />
-      <TopBar state={state} onLeave={requestLeave} onSwitchLanguage={controller.switchLanguage} />
+      <TopBar
+        state={state}
+        onLeave={requestLeave}
+        onChangeLanguage={(language) => dispatch({ type: 'languageChanged', language })}
+      />
       {cheeredMatch && (
         <FlyingSticker
           vocabKey={cheeredMatch.vocabKey}

@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressStars } from '@/components/adventure/progress-stars';
 import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
-import { Flag } from '@/components/ui/flag';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { RaisedPressable } from '@/components/ui/raised-pressable';
+import { LanguageButton } from '@/components/ui/language-button';
 import { THEME } from '@/constants/theme';
+import type { Language } from '@/content/enums';
 import { useDatabaseSnapshot } from '@/contexts/database-context';
 import type { RoundState } from '@/game/round/round-state';
 import { useChildTranslation } from '@/hooks/use-translation';
 
-type Props = { state: RoundState; onLeave(): void; onSwitchLanguage(): void };
+type Props = { state: RoundState; onLeave(): void; onChangeLanguage(language: Language): void };
 
-export function TopBar({ state, onLeave, onSwitchLanguage }: Props): ReactElement {
+export function TopBar({ state, onLeave, onChangeLanguage }: Props): ReactElement {
   const { language } = state;
   const t = useChildTranslation(language);
   const { soundOn } = useDatabaseSnapshot().settings;
@@ -42,15 +42,11 @@ export function TopBar({ state, onLeave, onSwitchLanguage }: Props): ReactElemen
           </View>
         )}
       </View>
-      <RaisedPressable
-        accessibilityLabel={t('common.switchLanguage', { language })}
-        onPress={onSwitchLanguage}
-        radius={THEME.radius.pill}
-        style={styles.flag}
+      <LanguageButton
+        language={language}
+        onChange={onChangeLanguage}
         testID="round-language-button"
-      >
-        <Flag language={language} size={48} />
-      </RaisedPressable>
+      />
     </View>
   );
 }
@@ -62,7 +58,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  flag: { width: THEME.touchTarget.child, height: THEME.touchTarget.child },
   muted: {
     position: 'absolute',
     right: -2,

@@ -5,8 +5,8 @@ import { doNothing } from 'remeda';
 import type { Cue } from '@/game/round/round-state';
 import { useSpeech } from '@/hooks/use-speech';
 
-/** Far above the longest line, for a player that never reports its end. */
-const TIMEOUT_PER_LINE_MS = 10_000;
+/** Above the longest utterance, for a player that never reports its end. */
+const UTTERANCE_TIMEOUT_MS = 20_000;
 
 type Options = {
   /** Keeps a card on screen when sound is off or its clip fails. */
@@ -32,8 +32,10 @@ export function useCue(cue: Cue | null, options: Options): boolean {
       await waitForPlaybackMode();
       if (isCancelled) return;
       if (soundEffect) playSoundEffect(soundEffect);
-      const milliseconds = TIMEOUT_PER_LINE_MS * utterance.lines.length;
-      await pTimeout(speak(utterance), { milliseconds, fallback: doNothing() });
+      await pTimeout(speak(utterance), {
+        milliseconds: UTTERANCE_TIMEOUT_MS,
+        fallback: doNothing(),
+      });
     }
 
     const minDuration = new Promise((resolve) => {

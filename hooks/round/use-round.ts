@@ -1,8 +1,6 @@
 import { useEffect, useMemo, useReducer, useState, type Dispatch } from 'react';
-import { doNothing } from 'remeda';
 
 import { createUtterance, type LineId } from '@/content/lines';
-import { useDatabase } from '@/contexts/database-context';
 import { useServices } from '@/contexts/services-context';
 import type { Round } from '@/game/round/create-round';
 import { reduceRound } from '@/game/round/reduce-round';
@@ -15,7 +13,6 @@ import {
   type RoundState,
 } from '@/game/round/round-state';
 import { createRoundState } from '@/game/round/transitions';
-import { getNextLanguage } from '@/game/round/change-language';
 import { useAutoCount } from '@/hooks/round/use-auto-count';
 import { useCameraAccess } from '@/hooks/round/use-camera-access';
 import { useCameraPreview, type CameraPreview } from '@/hooks/round/use-camera-preview';
@@ -54,7 +51,6 @@ export type RoundController = {
   sayBack: SayBack;
   /** Reloads the models or restarts the camera, whichever has failed. */
   retry(): void;
-  switchLanguage(): void;
 };
 
 type Options = { isFocused: boolean; isConfirmingLeave: boolean };
@@ -62,7 +58,6 @@ type Options = { isFocused: boolean; isConfirmingLeave: boolean };
 /** Runs the round's reducer and performs its effects. */
 export function useRound(round: Round, { isFocused, isConfirmingLeave }: Options): RoundController {
   const { system } = useServices();
-  const database = useDatabase();
   const showsSafetyCard = useSafetyCard();
   const [state, dispatch] = useReducer(reduceRound, null, () =>
     createRoundState(round, showsSafetyCard),
@@ -127,12 +122,5 @@ export function useRound(round: Round, { isFocused, isConfirmingLeave }: Options
     if (models.status === 'failed') models.retry();
   }
 
-  function switchLanguage(): void {
-    const activeLanguage = getNextLanguage(profile.languages, language);
-    dispatch({ type: 'languageChanged', language: activeLanguage });
-    // The round keeps the language even if the write fails, which the parent area reports.
-    database.updateProfile(profile.id, { activeLanguage }).catch(doNothing());
-  }
-
-  return { state, dispatch, blocker, isSpeaking, preview, sayBack, retry, switchLanguage };
+  return { state, dispatch, blocker, isSpeaking, preview, sayBack, retry };
 }
