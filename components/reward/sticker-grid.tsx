@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { chunk } from 'remeda';
 
 import type { RewardSticker } from '@/app/routes';
-import { PopIn } from '@/components/reward/pop-in';
+import { PopIn } from '@/components/adventure/pop-in';
 import { getStickerGridLayout, STICKER_GAP_DP } from '@/components/reward/reward-layout';
 import { StickerCard } from '@/components/reward/sticker-card';
 

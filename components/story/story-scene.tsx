@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { PopIn } from '@/components/adventure/pop-in';
 import { Kiko, type KikoPose } from '@/components/character/kiko';
-import { PopIn } from '@/components/reward/pop-in';
 import { Drift } from '@/components/story/drift';
 import { SceneLayer } from '@/components/story/scene-layer';
 import { SCENES } from '@/components/story/scenes';
@@ -10,9 +10,12 @@ import { fitStage, getSpotFrame, type Size, STAGE } from '@/components/story/sta
 import { Picture } from '@/components/ui/picture';
 import type { StoryKey } from '@/content/enums';
 
+/** The scene shows first, so that the child sees the newest object arrive. */
+const POP_DELAY_MS = 350;
+
 type Props = {
   storyKey: StoryKey;
-  /** Vocabulary keys of the step objects that have been found. */
+  /** Vocabulary keys of the step objects that have been found, oldest first. */
   foundKeys: readonly string[];
   pose: KikoPose;
   isSpeaking?: boolean;
@@ -55,13 +58,14 @@ export function StoryScene({
         <Kiko pose={pose} size={kikoSpot.size * layout.scale} isSpeaking={isSpeaking} />
       </View>
       {Foreground && <SceneLayer box={box} Content={Foreground} />}
-      {foundSpots.map(([key, spot]) => (
-        <View key={key} style={[styles.spot, getSpotFrame(spot, layout)]}>
-          <PopIn>
-            <Picture name={`story/${key}`} size={spot.size * layout.scale} />
-          </PopIn>
-        </View>
-      ))}
+      {foundSpots.map(([key, spot]) => {
+        const picture = <Picture name={`story/${key}`} size={spot.size * layout.scale} />;
+        return (
+          <View key={key} style={[styles.spot, getSpotFrame(spot, layout)]}>
+            {key === foundKeys.at(-1) ? <PopIn delayMs={POP_DELAY_MS}>{picture}</PopIn> : picture}
+          </View>
+        );
+      })}
     </View>
   );
 }
