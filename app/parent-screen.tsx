@@ -5,7 +5,7 @@ import { ParentNavigator } from '@/app/parent/parent-navigator';
 import type { RootScreenProps } from '@/app/routes';
 import { ParentGate } from '@/components/gate/parent-gate';
 import { SystemSettingsLauncher } from '@/components/parent/system-settings-launcher';
-import { CoveredByGateContext, GateContext } from '@/contexts/gate-context';
+import { GateContext } from '@/contexts/gate-context';
 import { useGateSession } from '@/hooks/use-gate-session';
 
 /** Shows the gate until it is answered, then the route's destination. */
@@ -39,13 +39,11 @@ export function ParentScreen({ navigation, route }: RootScreenProps<'Parent'>): 
           style={[styles.fill, isCovered && styles.hidden]}
         >
           <GateContext value={{ runWithGateOpen }}>
-            <CoveredByGateContext value={isCovered}>
-              {destination === 'systemSettings' ? (
-                <SystemSettingsLauncher onDone={() => setIsLeaving(true)} />
-              ) : (
-                <ParentNavigator destination={destination} />
-              )}
-            </CoveredByGateContext>
+            {destination === 'systemSettings' ? (
+              <SystemSettingsLauncher onDone={() => setIsLeaving(true)} />
+            ) : (
+              <ParentNavigator destination={destination} />
+            )}
           </GateContext>
         </View>
       )}

@@ -1,5 +1,3 @@
-import { createContext } from 'react';
-
 import { createRequiredContext } from '@/contexts/create-required-context';
 
 export type Gate = {
@@ -12,9 +10,3 @@ export type Gate = {
 
 /** Provided only behind the gate, so a screen that purchases cannot be mounted outside it. */
 export const [GateContext, useGate] = createRequiredContext<Gate>('GateContext');
-
-/**
- * True while the gate covers the mounted parent area. A Modal is drawn above the gate, so a
- * component that opens one must hide it meanwhile.
- */
-export const CoveredByGateContext = createContext(false);

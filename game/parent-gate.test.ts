@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
 import {
+  advanceLock,
   appendDigit,
   createQuestion,
   getRemainingLockSeconds,
   getRemainingTryCount,
   isAnswerCorrect,
-  normalizeLock,
   recordFailure,
 } from '@/game/parent-gate';
 
@@ -72,10 +72,14 @@ test('stays locked during the last millisecond', () => {
 
 test('clears an expired lock', () => {
   const state = createLockedState('2026-03-10T12:00:00.000Z');
-  expect(normalizeLock(state, NOW).gateLockUntil).toBeNull();
+  expect(advanceLock(state, NOW, 1).gateLockUntil).toBeNull();
 });
 
-test('shortens the lock to 60 s when the clock was moved back', () => {
+test('reports at most 60 s when the clock was moved back', () => {
+  expect(getRemainingLockSeconds(createLockedState('2027-01-01T00:00:00.000Z'), NOW)).toBe(60);
+});
+
+test('continues the countdown from its previous value when the clock was moved back', () => {
   const state = createLockedState('2027-01-01T00:00:00.000Z');
-  expect(normalizeLock(state, NOW).gateLockUntil).toBe('2026-03-10T12:01:00.000Z');
+  expect(advanceLock(state, NOW, 31).gateLockUntil).toBe('2026-03-10T12:00:30.000Z');
 });

@@ -1,9 +1,9 @@
-import { addSeconds } from 'date-fns';
-import { range } from 'remeda';
+import { addSeconds, differenceInSeconds } from 'date-fns';
+import { clamp, range } from 'remeda';
 
 import type { Settings } from '@/services/storage/records';
 
-export const GATE_LOCK_SECONDS = 60;
+const GATE_LOCK_SECONDS = 60;
 const MAX_TRY_COUNT = 3;
 const FACTORS = range(3, 10);
 /** The largest product, 81, has two digits. */
@@ -40,27 +40,30 @@ export function getRemainingTryCount(state: GateState): number {
   return Math.max(1, MAX_TRY_COUNT - state.gateFailureCount);
 }
 
-function createLock(now: Date): GateState {
-  return { gateFailureCount: 0, gateLockUntil: addSeconds(now, GATE_LOCK_SECONDS).toISOString() };
+function createLock(now: Date, durationSeconds: number): GateState {
+  return { gateFailureCount: 0, gateLockUntil: addSeconds(now, durationSeconds).toISOString() };
 }
 
 export function recordFailure(state: GateState, now: Date): GateState {
-  if (getRemainingTryCount(state) === 1) return createLock(now);
+  if (getRemainingTryCount(state) === 1) return createLock(now, GATE_LOCK_SECONDS);
   return { gateFailureCount: state.gateFailureCount + 1, gateLockUntil: null };
 }
 
-export function getRemainingLockSeconds({ gateLockUntil }: GateState, now: Date): number {
+function getSecondsUntilUnlock({ gateLockUntil }: GateState, now: Date): number {
   if (gateLockUntil === null) return 0;
-  return Math.max(0, Math.ceil((Date.parse(gateLockUntil) - now.getTime()) / 1000));
+  return differenceInSeconds(gateLockUntil, now, { roundingMethod: 'ceil' });
+}
+
+export function getRemainingLockSeconds(state: GateState, now: Date): number {
+  return clamp(getSecondsUntilUnlock(state, now), { min: 0, max: GATE_LOCK_SECONDS });
 }
 
 /**
- * Clears an expired lock, and shortens one that ends more than 60 s after `now` because the clock
- * was moved back. Returns `state` itself when nothing changes.
+ * One 1 s step of the countdown from `previousSeconds`. It clears an expired lock, and rebases the
+ * lock on `now` if the clock was moved back. Returns `state` itself when nothing changes.
  */
-export function normalizeLock(state: GateState, now: Date): GateState {
-  if (state.gateLockUntil === null) return state;
-  const remainingSeconds = getRemainingLockSeconds(state, now);
-  if (remainingSeconds === 0) return INITIAL_GATE_STATE;
-  return remainingSeconds > GATE_LOCK_SECONDS ? createLock(now) : state;
+export function advanceLock(state: GateState, now: Date, previousSeconds: number): GateState {
+  const seconds = getSecondsUntilUnlock(state, now);
+  if (seconds <= 0) return INITIAL_GATE_STATE;
+  return seconds > previousSeconds ? createLock(now, previousSeconds - 1) : state;
 }

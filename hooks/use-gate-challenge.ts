@@ -4,14 +4,13 @@ import { doNothing, pick } from 'remeda';
 import { useDatabase } from '@/contexts/database-context';
 import { useServices } from '@/contexts/services-context';
 import {
+  advanceLock,
   appendDigit,
   createQuestion,
-  GATE_LOCK_SECONDS,
   getRemainingLockSeconds,
   getRemainingTryCount,
   INITIAL_GATE_STATE,
   isAnswerCorrect,
-  normalizeLock,
   recordFailure,
   type GateQuestion,
   type GateState,
@@ -63,10 +62,11 @@ export function useGateChallenge(onPass: () => void): GateChallenge {
     writeGateState(database, nextState);
   }
 
+  const remainingLockSeconds = getRemainingLockSeconds(state, now);
   const hasLock = state.gateLockUntil !== null;
   const updateCountdown = useEffectEvent(() => {
     const time = new Date();
-    updateState(normalizeLock(state, time), time);
+    updateState(advanceLock(state, time, remainingLockSeconds), time);
   });
   useEffect(() => {
     if (!hasLock) return undefined;
@@ -91,7 +91,7 @@ export function useGateChallenge(onPass: () => void): GateChallenge {
     question,
     answer,
     remainingTryCount: getRemainingTryCount(state),
-    remainingLockSeconds: Math.min(GATE_LOCK_SECONDS, getRemainingLockSeconds(state, now)),
+    remainingLockSeconds,
     hasFailed: state.gateFailureCount > 0,
     enterDigit: (digit) => setAnswer((current) => appendDigit(current, digit)),
     deleteDigit: () => setAnswer((current) => current.slice(0, -1)),

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ParentStackParams } from '@/app/routes';
-import { BenefitList } from '@/components/paywall/benefit-list';
 import { PaywallSheet } from '@/components/paywall/paywall-sheet';
 import { PlanPicker } from '@/components/paywall/plan-picker';
 import { PlansPlaceholder } from '@/components/paywall/plans-placeholder';
 import { SubscribedSummary } from '@/components/paywall/subscribed-summary';
-import { AppText } from '@/components/ui/app-text';
 import { TextButton } from '@/components/ui/text-button';
 import { THEME } from '@/constants/theme';
 import { useEntitlement } from '@/contexts/entitlement-context';
@@ -49,13 +47,10 @@ export function PaywallScreen({ navigation }: Props): ReactElement {
 
   return (
     <PaywallSheet
+      title={t(isEntitled ? 'paywall.subscribed.title' : 'paywall.title')}
       pose={hasStoreFailed && !isEntitled ? 'think' : 'cheer'}
       onClose={navigation.goBack}
     >
-      <AppText variant="title" role="heading" align="center" maxFontSizeMultiplier={1.5}>
-        {t(isEntitled ? 'paywall.subscribed.title' : 'paywall.title')}
-      </AppText>
-      <BenefitList />
       {renderOffer()}
       <View style={styles.links}>
         {!isEntitled && (

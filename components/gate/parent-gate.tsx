@@ -14,8 +14,11 @@ import { THEME } from '@/constants/theme';
 import { useGateChallenge } from '@/hooks/use-gate-challenge';
 
 /** The title bar, the question, two lines of text and the spacing, in dp. */
-const FIXED_CONTENT_HEIGHT = 290;
+const FIXED_CONTENT_HEIGHT = 276;
+/** The height that the text gains at a font scale of 2, in dp. */
+const TEXT_GROWTH_HEIGHT = 120;
 const MIN_KIKO_SIZE = 64;
+const MAX_KIKO_SIZE = 156;
 
 type Props = { onPass(): void; onBack(): void };
 
@@ -26,10 +29,10 @@ export function ParentGate({ onPass, onBack }: Props): ReactElement {
   const insets = useSafeAreaInsets();
 
   // The whole keypad stays on screen; Kiko takes the height that is left.
-  const textGrowth = (fontScale - 1) * 120;
+  const textGrowth = (fontScale - 1) * TEXT_GROWTH_HEIGHT;
   const freeHeight = height - insets.top - insets.bottom - FIXED_CONTENT_HEIGHT - textGrowth;
   const keyHeight = clamp(freeHeight / 6.2, { min: 52, max: 80 });
-  const kikoSize = Math.min(freeHeight - 4 * keyHeight - THEME.space.xl, 170);
+  const kikoSize = Math.min(freeHeight - 4 * keyHeight, MAX_KIKO_SIZE);
 
   const isLocked = challenge.remainingLockSeconds > 0;
   const count = challenge.remainingTryCount;

@@ -12,15 +12,19 @@ const BENEFITS = [
   { name: 'privacy', picture: 'ui/shield' },
 ] as const;
 
-export function BenefitList(): ReactElement {
+type Props = { isCompact: boolean };
+
+export function BenefitList({ isCompact }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
     <View style={styles.list}>
       {BENEFITS.map(({ name, picture }) => (
         <View key={name} style={styles.row}>
-          <Picture name={picture} size={30} />
-          <AppText style={styles.text}>{t(`paywall.benefits.${name}`)}</AppText>
+          <Picture name={picture} size={isCompact ? 24 : 30} />
+          <AppText size={isCompact ? 14 : 16} style={styles.text}>
+            {t(`paywall.benefits.${name}`)}
+          </AppText>
         </View>
       ))}
     </View>

@@ -5,45 +5,73 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from 'remeda';
 
 import { Kiko, type KikoPose } from '@/components/character/kiko';
+import { BenefitList } from '@/components/paywall/benefit-list';
+import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Landscape } from '@/components/ui/landscape';
 import { THEME } from '@/constants/theme';
 
-const SHEET_RADIUS = THEME.radius.action;
-const MIN_SCENE_HEIGHT = 112;
+const MIN_SCENE_HEIGHT = 108;
+/** In a lower scene the close button would cover the house. */
+const MIN_SCENE_HEIGHT_WITH_HOUSE = 164;
+const MIN_REGULAR_WIDTH = 360;
 
-type Props = { pose: KikoPose; onClose(): void; children: ReactNode };
+type Props = { title: string; pose: KikoPose; onClose(): void; children: ReactNode };
 
 /** A white sheet under a scene with Kiko, which takes the height that the sheet leaves. */
-export function PaywallSheet({ pose, onClose, children }: Props): ReactElement {
+export function PaywallSheet({ title, pose, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [sceneHeight, setSceneHeight] = useState(MIN_SCENE_HEIGHT);
-  const kikoSize = clamp(sceneHeight - insets.top - 20, {
-    min: 96,
-    max: Math.min(width * 0.56, 340),
-  });
+
+  const isCompact = width < MIN_REGULAR_WIDTH;
+  const isTablet = width > THEME.maxContentWidth;
+  const safeSceneHeight = sceneHeight - insets.top;
+  const hasHouse = safeSceneHeight >= MIN_SCENE_HEIGHT_WITH_HOUSE;
+  const kikoSize = clamp(safeSceneHeight - 20, { min: 96, max: Math.min(width / 2, 340) });
 
   return (
     <View style={styles.screen} testID="paywall">
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-        <Landscape horizon={sceneHeight - THEME.space.sm} style={styles.landscape} />
+        <Landscape
+          horizon={sceneHeight - THEME.space.sm}
+          hasHouse={hasHouse}
+          style={styles.landscape}
+        />
         <View
           onLayout={(event) => setSceneHeight(event.nativeEvent.layout.height)}
-          style={[styles.scene, { minHeight: insets.top + MIN_SCENE_HEIGHT }]}
+          style={[
+            styles.scene,
+            { minHeight: insets.top + MIN_SCENE_HEIGHT },
+            hasHouse && !isTablet && styles.sceneBesideHouse,
+          ]}
         >
           <Kiko pose={pose} size={kikoSize} style={styles.kiko} />
         </View>
         <View
           style={[
             styles.sheet,
-            width <= THEME.maxContentWidth && styles.fullWidthSheet,
-            { paddingBottom: Math.max(insets.bottom, THEME.space.sm) },
+            { padding: isCompact ? THEME.space.lg : 20 },
+            { paddingBottom: THEME.space.xs + (isTablet ? 0 : insets.bottom) },
+            isTablet ? styles.tabletSheet : styles.phoneSheet,
           ]}
         >
+          <AppText
+            variant="title"
+            size={isCompact ? 22 : 26}
+            role="heading"
+            align="center"
+            maxFontSizeMultiplier={1.5}
+          >
+            {title}
+          </AppText>
+          <BenefitList isCompact={isCompact} />
           {children}
         </View>
+        {isTablet && (
+          <View style={[styles.foreground, { minHeight: insets.bottom + THEME.space.sm }]} />
+        )}
       </ScrollView>
       <IconButton
         icon="close"
@@ -59,21 +87,25 @@ export function PaywallSheet({ pose, onClose, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: THEME.color.white },
   scrollContent: { flexGrow: 1 },
-  scene: { flexGrow: 1, alignItems: 'center' },
-  kiko: { position: 'absolute', bottom: THEME.space.sm },
   landscape: { position: 'absolute', inset: 0 },
+  scene: { flexGrow: 4, alignItems: 'center' },
+  sceneBesideHouse: { marginRight: '24%' },
+  kiko: { position: 'absolute', bottom: THEME.space.sm },
   sheet: {
-    width: THEME.maxContentWidth,
-    alignSelf: 'center',
     gap: THEME.space.md,
-    padding: 20,
     borderWidth: THEME.border.thick,
-    borderBottomWidth: 0,
     borderColor: THEME.color.ink,
-    borderTopLeftRadius: SHEET_RADIUS,
-    borderTopRightRadius: SHEET_RADIUS,
+    borderRadius: THEME.radius.action,
     backgroundColor: THEME.color.white,
   },
-  fullWidthSheet: { width: 'auto', alignSelf: 'stretch', marginHorizontal: -THEME.border.thick },
+  // The side borders lie just outside the screen.
+  phoneSheet: {
+    marginHorizontal: -THEME.border.thick,
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  tabletSheet: { width: 560, alignSelf: 'center' },
+  foreground: { flexGrow: 1 },
   close: { position: 'absolute', right: THEME.space.lg },
 });

@@ -66,8 +66,8 @@ export function PlansPlaceholder({ status, purchases, onRetry }: Props): ReactEl
 
 const styles = StyleSheet.create({
   panel: {
-    flexGrow: 1,
-    minHeight: 150,
+    // The height of two plans and their terms, so that the sheet does not jump when they arrive.
+    minHeight: 210,
     alignItems: 'center',
     justifyContent: 'center',
     gap: THEME.space.xs,
