@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PromptText } from '@/components/adventure/prompt-text';
 import { TaskPicture } from '@/components/adventure/task-picture';
 import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
-import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
 import { THEME } from '@/constants/theme';
@@ -37,9 +37,7 @@ export function PromptCard({ state, onReplay }: Props): ReactElement {
       testID="prompt-card"
     >
       <TaskPicture task={task} size={isCompact ? 60 : 80 * scale} />
-      <AppText variant="childBody" size={getFontSize(text, isCompact) * scale} style={styles.text}>
-        {text}
-      </AppText>
+      <PromptText text={text} task={task} size={getFontSize(text, isCompact) * scale} />
       <Icon
         name={soundOn ? 'volume-high' : 'volume-mute'}
         size={28 * scale}
@@ -52,5 +50,4 @@ export function PromptCard({ state, onReplay }: Props): ReactElement {
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', gap: THEME.space.md, padding: THEME.space.md },
   compactContent: { gap: THEME.space.sm, padding: THEME.space.sm },
-  text: { flex: 1 },
 });

@@ -10,16 +10,17 @@ import { TopBar } from '@/components/adventure/top-bar';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import type { Round } from '@/game/round/create-round';
 import { findCurrentMatch, isRoundOver } from '@/game/round/round-state';
+import type { ForegroundStatus } from '@/hooks/round/use-foreground';
 import { useRound } from '@/hooks/round/use-round';
 import { useRoundExit } from '@/hooks/round/use-round-exit';
 import { useChildTranslation } from '@/hooks/use-translation';
 
-type Props = RootScreenProps<'Adventure'> & { round: Round };
+type Props = RootScreenProps<'Adventure'> & { round: Round; foregroundStatus: ForegroundStatus };
 
-export function RoundView({ round, navigation, route }: Props): ReactElement {
+export function RoundView({ round, foregroundStatus, navigation, route }: Props): ReactElement {
   const isFocused = useIsFocused();
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
-  const controller = useRound(round, { isFocused, isConfirmingLeave });
+  const controller = useRound(round, { foregroundStatus, isFocused, isConfirmingLeave });
   const { state, dispatch, blocker } = controller;
   const t = useChildTranslation(state.language);
   const cheeredMatch = state.phase === 'cheering' ? findCurrentMatch(state) : undefined;

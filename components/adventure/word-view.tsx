@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { LevelBars } from '@/components/adventure/level-bars';
 import { PopIn } from '@/components/adventure/pop-in';
 import { RoundColumn } from '@/components/adventure/round-column';
+import { Sunburst } from '@/components/adventure/sunburst';
 import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
 import { WordCard } from '@/components/adventure/word-card';
 import { Kiko, type KikoPose } from '@/components/character/kiko';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Confetti } from '@/components/ui/confetti';
-import { Landscape } from '@/components/ui/landscape';
 import { OutlinedTitle } from '@/components/ui/outlined-title';
 import { Picture } from '@/components/ui/picture';
 import { SpeechBubble } from '@/components/ui/speech-bubble';
@@ -46,8 +46,7 @@ export function WordView({ controller, match }: Props): ReactElement {
   const showsLine = !isListening || profile.speechLevel !== 'firstWords' || !sayBack.isMetering;
 
   return (
-    <Landscape horizon="62%">
-      {!isCheering && <View style={styles.scrim} />}
+    <Sunburst isBright={isCheering}>
       <RoundColumn>
         <View style={styles.stage}>
           <PopIn>
@@ -100,12 +99,11 @@ export function WordView({ controller, match }: Props): ReactElement {
         </View>
       </RoundColumn>
       {isCheering && <Confetti />}
-    </Landscape>
+    </Sunburst>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: THEME.color.scrim },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
   kikoRow: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: THEME.space.sm },
   bubble: { gap: THEME.space.xs },

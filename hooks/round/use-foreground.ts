@@ -4,23 +4,23 @@ import { useLifecycle } from '@/hooks/use-lifecycle';
 
 const ABANDON_TIMEOUT_MS = 10 * 60 * 1000;
 
-/**
- * False in the background and during an interruption such as a call. Timers do not run in the
- * background, so `onTimeout` is called on a return after more than 10 minutes.
- */
-export function useForeground(onTimeout: () => void): boolean {
-  const [isForeground, setIsForeground] = useState(true);
+/** `away` is the background or an interruption such as a call. */
+export type ForegroundStatus = 'foreground' | 'away' | 'timedOut';
+
+/** Timers do not run in the background, so a return after more than 10 minutes gives `timedOut`. */
+export function useForeground(): ForegroundStatus {
+  const [status, setStatus] = useState<ForegroundStatus>('foreground');
   const leftAt = useRef<number | null>(null);
 
   useLifecycle((state) => {
-    setIsForeground(state === 'active');
     if (state !== 'active') {
       leftAt.current ??= Date.now();
-      return;
+      setStatus('away');
+    } else if (leftAt.current !== null) {
+      setStatus(Date.now() - leftAt.current > ABANDON_TIMEOUT_MS ? 'timedOut' : 'foreground');
+      leftAt.current = null;
     }
-    if (leftAt.current !== null && Date.now() - leftAt.current > ABANDON_TIMEOUT_MS) onTimeout();
-    leftAt.current = null;
   });
 
-  return isForeground;
+  return status;
 }

@@ -18,7 +18,7 @@ import { useCameraAccess } from '@/hooks/round/use-camera-access';
 import { useCameraPreview, type CameraPreview } from '@/hooks/round/use-camera-preview';
 import { useCapture } from '@/hooks/round/use-capture';
 import { useCue } from '@/hooks/round/use-cue';
-import { useForeground } from '@/hooks/round/use-foreground';
+import type { ForegroundStatus } from '@/hooks/round/use-foreground';
 import { useModelLoading } from '@/hooks/round/use-model-loading';
 import { useRoundRecords } from '@/hooks/round/use-round-records';
 import { useSafetyCard } from '@/hooks/round/use-safety-card';
@@ -53,19 +53,23 @@ export type RoundController = {
   retry(): void;
 };
 
-type Options = { isFocused: boolean; isConfirmingLeave: boolean };
+type Options = {
+  foregroundStatus: ForegroundStatus;
+  isFocused: boolean;
+  isConfirmingLeave: boolean;
+};
 
 /** Runs the round's reducer and performs its effects. */
-export function useRound(round: Round, { isFocused, isConfirmingLeave }: Options): RoundController {
+export function useRound(round: Round, options: Options): RoundController {
+  const { foregroundStatus, isFocused, isConfirmingLeave } = options;
   const { system } = useServices();
-  const showsSafetyCard = useSafetyCard();
+  const safetyCard = useSafetyCard();
   const [state, dispatch] = useReducer(reduceRound, null, () =>
-    createRoundState(round, showsSafetyCard),
+    createRoundState(round, safetyCard.isDue()),
   );
   const { phase, language, profile } = state;
 
-  const isForeground = useForeground(() => dispatch({ type: 'abandoned' }));
-  const isVisible = isForeground && isFocused && !isRoundOver(phase);
+  const isVisible = foregroundStatus === 'foreground' && isFocused && !isRoundOver(phase);
   const cameraAccess = useCameraAccess(isVisible);
   const models = useModelLoading();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
@@ -82,6 +86,14 @@ export function useRound(round: Round, { isFocused, isConfirmingLeave }: Options
   useEffect(() => {
     if (isPaused) dispatch({ type: 'paused' });
   }, [isPaused]);
+
+  useEffect(() => {
+    if (foregroundStatus === 'timedOut') dispatch({ type: 'abandoned' });
+  }, [foregroundStatus]);
+
+  useEffect(() => {
+    if (phase === 'safety' && !isPaused) safetyCard.markShown();
+  }, [isPaused, phase, safetyCard]);
 
   useEffect(() => {
     if (!isVisible) return;

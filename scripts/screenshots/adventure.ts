@@ -114,11 +114,12 @@ const SETUPS: Record<string, Setup> = {
     mode: 'numbers',
     targetKey: 'shoe',
     profile: SENTENCES,
-    options: { seed: 4 },
+    options: { seed: 8 },
   },
   'numbers-too-many': {
     mode: 'numbers',
     targetKey: 'cup',
+    options: { seed: 2 },
     reachState: (page) => spotScenes(page, { itemKey: 'cup', count: 4 }),
   },
   'numbers-counting': {
@@ -126,7 +127,7 @@ const SETUPS: Record<string, Setup> = {
     mode: 'numbers',
     targetKey: 'shoe',
     profile: SENTENCES,
-    options: { seed: 4 },
+    options: { seed: 8 },
     async reachState(page) {
       await spotScenes(page, { itemKey: 'shoe', count: await countDotsShown(page) });
       await waitForControl(page, 'word-card');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { VOCABULARY } from '@/content/vocabulary';
-import { openParentArea } from '@/tests/support/parent-area';
+import { openParentTab } from '@/tests/support/parent-area';
 import { advanceTime, pressControl, readStoredData, waitUntil } from '@/tests/support/render-app';
 import {
   finishTask,
@@ -35,7 +35,7 @@ test('acceptance check 2: a red cushion earns the color word, a cheer and one Fi
 
   await pressControl('leave-button');
   await pressControl('leave-dialog-confirm');
-  await openParentArea();
+  await openParentTab('dashboard');
   await waitForControl('dashboard-words');
 
   const wordRows = screen.getAllByTestId(/^dashboard-word-/);

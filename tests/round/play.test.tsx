@@ -41,6 +41,18 @@ test('shows the safety card in the first round of a launch only', async () => {
   expect(isShown('safety-card')).toBe(false);
 });
 
+test('keeps the safety card due when a denied camera has covered it', async () => {
+  const standIns = await openMode('colors', { camera: { permission: 'denied' } });
+  await waitForControl('blocker-cameraDenied');
+  await pressControl('leave-button');
+  standIns.camera.permission = 'granted';
+
+  await pressControl('tile-colors');
+  await waitForControl('adventure-screen');
+
+  expect(isShown('safety-card')).toBe(true);
+});
+
 test('captures while Kiko is still speaking the prompt', async () => {
   const standIns = await startAdventure('explore', { audio: { lineDurationMs: 5000 } });
 
