@@ -71,7 +71,7 @@ export function HomeGreeting({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: THEME.space.xs },
-  column: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center' },
+  column: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center', gap: THEME.space.md },
   kiko: { alignSelf: 'flex-end', marginBottom: THEME.space.xs },
   bubble: { maxWidth: '100%', gap: 0, paddingHorizontal: 14 },
   mutedBadge: {

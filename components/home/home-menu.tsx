@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { HomeLayout } from '@/components/home/home-layout';
 import { ModeTile, type TileRestriction } from '@/components/home/mode-tile';
+import { AppText } from '@/components/ui/app-text';
 import { Grid } from '@/components/ui/grid';
 import { Picture } from '@/components/ui/picture';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
@@ -57,7 +58,16 @@ export function HomeMenu({
           style={{ width: tileWidth }}
           testID="open-sticker-book"
         >
-          <Picture name="ui/stickerBook" size={actionHeight * 0.66} />
+          <Picture name="ui/stickerBook" size={actionHeight * 0.52} />
+          <AppText
+            variant="childLabel"
+            size={actionHeight * 0.19}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.label}
+          >
+            {t('home.stickerBook')}
+          </AppText>
         </RaisedPressable>
       </View>
     </View>
@@ -67,4 +77,5 @@ export function HomeMenu({
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
   shuffle: { flex: 1 },
+  label: { maxWidth: '90%' },
 });

@@ -3,19 +3,23 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { FactRow } from '@/components/onboarding/fact-row';
 import { KikoQuestion } from '@/components/onboarding/kiko-question';
 import {
   AgeField,
   AvatarField,
   LanguagesField,
+  LEVEL_PICTURES,
   SpeechLevelField,
 } from '@/components/profile/choice-fields';
 import { NameField } from '@/components/profile/name-field';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { WindowShell } from '@/components/ui/window-shell';
 import { THEME } from '@/constants/theme';
+import { SPEECH_LEVELS } from '@/content/enums';
 import { normalizeName, type ProfileFormValues } from '@/game/profile-form';
 
 export const FORM_STEPS = ['name', 'level', 'languages', 'avatar'] as const;
@@ -83,13 +87,31 @@ export function FormStep({
         pose={POSE_BY_STEP[step]}
         typedText={name}
       />
-      {/* The name field comes first, to stay above the keyboard on a small phone. */}
-      {step === 'name' && <NameField onSubmit={continueIfValid} />}
-      <AppText color={THEME.color.mutedText}>{t(`onboarding.${step}.hint`)}</AppText>
+      {step === 'name' ? (
+        <>
+          <NameField onSubmit={continueIfValid} />
+          <Card style={styles.note}>
+            <FactRow picture="ui/shield" tone="mint" text={t('onboarding.name.hint')} />
+          </Card>
+        </>
+      ) : (
+        <AppText color={THEME.color.mutedText}>{t(`onboarding.${step}.hint`)}</AppText>
+      )}
       {step === 'level' && (
         <>
           <AgeField />
           <SpeechLevelField />
+          <Card style={styles.note}>
+            {SPEECH_LEVELS.map((level) => (
+              <FactRow
+                key={level}
+                picture={LEVEL_PICTURES[level]}
+                tone="mint"
+                title={t(`common.speechLevel.${level}`)}
+                text={t(`profiles.levelExamples.${level}`)}
+              />
+            ))}
+          </Card>
         </>
       )}
       {step === 'languages' && <LanguagesField />}
@@ -100,4 +122,5 @@ export function FormStep({
 
 const styles = StyleSheet.create({
   content: { gap: THEME.space.lg },
+  note: { borderColor: THEME.color.skyTint },
 });

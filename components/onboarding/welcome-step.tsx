@@ -21,7 +21,7 @@ type Props = { onStart(): void };
 export function WelcomeStep({ onStart }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const sceneHeight = clamp(height - insets.top - insets.bottom - SHEET_HEIGHT_DP, {
     min: 170,
     max: 760,
@@ -32,10 +32,11 @@ export function WelcomeStep({ onStart }: Props): ReactElement {
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <Landscape
           horizon="84%"
+          hasHouse={width >= THEME.maxContentWidth}
           style={[styles.scene, { minHeight: sceneHeight + insets.top, paddingTop: insets.top }]}
         >
           <OutlinedTitle text={APP_NAME} size={sceneHeight * 0.17} />
-          <Kiko pose="wave" size={sceneHeight * 0.58} />
+          <Kiko pose="wave" size={sceneHeight * 0.62} />
         </Landscape>
         <View style={styles.sheet}>
           <View style={styles.column}>

@@ -18,7 +18,7 @@ import type { ProfileFormValues } from '@/game/profile-form';
 import { getErrorText } from '@/hooks/use-profile-form';
 import { MAX_AGE, MIN_AGE, SAY_BACK_TIMEOUT_OPTIONS_SECONDS } from '@/services/storage/records';
 
-const LEVEL_PICTURES = {
+export const LEVEL_PICTURES = {
   firstWords: 'ui/seedling',
   phrases: 'ui/herb',
   sentences: 'ui/tree',

@@ -38,7 +38,8 @@ export function ProfileEditor({ profile }: Props): ReactElement {
   const [openWordList, setOpenWordList] = useState<WordListName | null>(null);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   // The invalid field may be scrolled out of view, so the footer repeats its error.
-  const errorText = isSubmitted ? getErrorText(t, Object.values(errors)[0]?.message) : undefined;
+  const firstError = errors.name ?? errors.age ?? errors.speechLevel ?? errors.languages;
+  const errorText = isSubmitted ? getErrorText(t, firstError?.message) : undefined;
 
   usePreventRemove(!isSaved && (isDirty || openWordList !== null), ({ data }) => {
     Keyboard.dismiss();

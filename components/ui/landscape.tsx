@@ -25,7 +25,7 @@ const COLORS = {
 
 const CLOUDS = [
   { left: '-4%', top: '48%', width: 84, driftDp: 26, durationMs: 17_000 },
-  { left: '50%', top: '22%', width: 48, driftDp: -34, durationMs: 13_000 },
+  { left: '58%', top: '13%', width: 48, driftDp: -34, durationMs: 13_000 },
   { left: '80%', top: '52%', width: 70, driftDp: -22, durationMs: 21_000 },
 ] as const;
 
@@ -55,14 +55,14 @@ export function Landscape({
     <View style={[styles.container, style]} testID={testID}>
       <View aria-hidden style={styles.scenery}>
         <View style={{ height: horizon }}>
-          <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+          <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
             <Defs>
               <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
                 <Stop offset="0" stopColor={THEME.color.sky} />
                 <Stop offset="1" stopColor={COLORS.horizonSky} />
               </LinearGradient>
             </Defs>
-            <Rect width="1" height="1" fill={`url(#${gradientId})`} />
+            <Rect width="100" height="100" fill={`url(#${gradientId})`} />
           </Svg>
           {CLOUDS.map((cloud) => (
             <Cloud key={cloud.left} cloud={cloud} scale={scale} />

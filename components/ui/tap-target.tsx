@@ -73,6 +73,8 @@ export function TapTarget({
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={handleTap}
         onAccessibilityTap={handleTap}
+        // Without it Android fades each layer separately, and lower layers show through.
+        needsOffscreenAlphaCompositing={isDisabled}
         style={[style, isDisabled && styles.disabled]}
         testID={testID}
       >

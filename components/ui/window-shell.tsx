@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -46,6 +46,9 @@ export function WindowShell({
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > viewportHeight + 1;
 
   return (
     <KeyboardAvoidingView
@@ -84,12 +87,22 @@ export function WindowShell({
       )}
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
         contentContainerStyle={[styles.scrollContent, { paddingBottom: footer ? 0 : bottomInset }]}
       >
         <View style={[styles.column, styles.body, contentStyle]}>{children}</View>
       </ScrollView>
       {footer && (
-        <View style={[styles.column, styles.footer, { marginBottom: bottomInset }]}>{footer}</View>
+        <View
+          style={[
+            styles.footerBar,
+            isOverflowing && styles.footerRule,
+            { paddingBottom: bottomInset },
+          ]}
+        >
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        </View>
       )}
     </KeyboardAvoidingView>
   );
@@ -114,6 +127,8 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   column: { width: '100%', maxWidth: THEME.maxContentWidth, alignSelf: 'center' },
   body: { flexGrow: 1, gap: THEME.space.md, padding: THEME.space.lg },
+  footerBar: { borderTopWidth: THEME.border.thin, borderColor: THEME.color.transparent },
+  footerRule: { borderColor: THEME.tone.white.edge },
   footer: {
     gap: THEME.space.sm,
     paddingHorizontal: THEME.space.lg,
