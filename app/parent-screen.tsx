@@ -4,13 +4,14 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 import { ParentNavigator } from '@/app/parent/parent-navigator';
 import type { RootScreenProps } from '@/app/routes';
 import { ParentGate } from '@/components/gate/parent-gate';
-import { SystemSettingsLauncher } from '@/components/parent/system-settings-launcher';
 import { GateContext } from '@/contexts/gate-context';
+import { useServices } from '@/contexts/services-context';
 import { useGateSession } from '@/hooks/use-gate-session';
 
 /** Shows the gate until it is answered, then the route's destination. */
 export function ParentScreen({ navigation, route }: RootScreenProps<'Parent'>): ReactElement {
   const { destination } = route.params;
+  const { system } = useServices();
   const { status, setStatus, runWithGateOpen } = useGateSession();
   const [isLeaving, setIsLeaving] = useState(false);
   const isCovered = status !== 'open';
@@ -30,6 +31,15 @@ export function ParentScreen({ navigation, route }: RootScreenProps<'Parent'>): 
     return () => subscription.remove();
   }, [status]);
 
+  function handlePass(): void {
+    if (destination === 'systemSettings') {
+      void system.openSettings();
+      setIsLeaving(true);
+    } else {
+      setStatus('open');
+    }
+  }
+
   return (
     <View style={styles.fill}>
       {status !== 'closed' && !isLeaving && (
@@ -39,17 +49,13 @@ export function ParentScreen({ navigation, route }: RootScreenProps<'Parent'>): 
           style={[styles.fill, isCovered && styles.hidden]}
         >
           <GateContext value={{ runWithGateOpen }}>
-            {destination === 'systemSettings' ? (
-              <SystemSettingsLauncher onDone={() => setIsLeaving(true)} />
-            ) : (
-              <ParentNavigator destination={destination} />
-            )}
+            <ParentNavigator destination={destination} />
           </GateContext>
         </View>
       )}
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>
-          <ParentGate onPass={() => setStatus('open')} onBack={() => setIsLeaving(true)} />
+          <ParentGate onPass={handlePass} onBack={() => setIsLeaving(true)} />
         </View>
       )}
     </View>

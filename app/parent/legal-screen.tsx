@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ParentStackParams } from '@/app/routes';
 import { Kiko } from '@/components/character/kiko';
@@ -11,10 +11,13 @@ import { WindowShell } from '@/components/ui/window-shell';
 import { LEGAL_SECTIONS } from '@/constants/legal-sections';
 import { THEME } from '@/constants/theme';
 
+const MAX_FONT_SCALE_WITH_KIKO = 1.5;
+
 type Props = NativeStackScreenProps<ParentStackParams, 'Legal'>;
 
 export function LegalScreen({ navigation, route }: Props): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { document } = route.params;
 
   return (
@@ -24,7 +27,7 @@ export function LegalScreen({ navigation, route }: Props): ReactElement {
       testID={`legal-${document}`}
     >
       <View style={styles.summary}>
-        <Kiko pose="wave" size={88} />
+        {fontScale <= MAX_FONT_SCALE_WITH_KIKO && <Kiko pose="wave" size={88} />}
         <AppText variant="label" style={styles.summaryText}>
           {t(`legal.${document}.summary`)}
         </AppText>
@@ -43,6 +46,6 @@ export function LegalScreen({ navigation, route }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: THEME.space.lg },
-  summaryText: { flexGrow: 1, flexBasis: 160 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: THEME.space.lg },
+  summaryText: { flex: 1 },
 });

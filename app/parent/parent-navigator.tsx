@@ -10,7 +10,7 @@ import type { ParentDestination, ParentStackParams } from '@/app/routes';
 
 const Stack = createNativeStackNavigator<ParentStackParams>();
 
-type Props = { destination: Exclude<ParentDestination, 'systemSettings'> };
+type Props = { destination: ParentDestination };
 
 export function ParentNavigator({ destination }: Props): ReactElement {
   const isMotionReduced = useReducedMotion();

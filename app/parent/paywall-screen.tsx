@@ -49,6 +49,7 @@ export function PaywallScreen({ navigation }: Props): ReactElement {
     <PaywallSheet
       title={t(isEntitled ? 'paywall.subscribed.title' : 'paywall.title')}
       pose={hasStoreFailed && !isEntitled ? 'think' : 'cheer'}
+      hasConfetti={purchases.result === 'purchased'}
       onClose={navigation.goBack}
     >
       {renderOffer()}

@@ -29,7 +29,7 @@ export function StorageProblemNotice(): ReactElement | null {
 const styles = StyleSheet.create({
   container: {
     flexGrow: 0,
-    maxHeight: '35%',
+    maxHeight: '45%',
     borderTopWidth: THEME.border.thin,
     borderColor: THEME.color.ink,
     backgroundColor: THEME.color.white,

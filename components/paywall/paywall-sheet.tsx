@@ -7,6 +7,7 @@ import { clamp } from 'remeda';
 import { Kiko, type KikoPose } from '@/components/character/kiko';
 import { BenefitList } from '@/components/paywall/benefit-list';
 import { AppText } from '@/components/ui/app-text';
+import { Confetti } from '@/components/ui/confetti';
 import { IconButton } from '@/components/ui/icon-button';
 import { Landscape } from '@/components/ui/landscape';
 import { THEME } from '@/constants/theme';
@@ -16,10 +17,16 @@ const MIN_SCENE_HEIGHT = 108;
 const MIN_SCENE_HEIGHT_WITH_HOUSE = 164;
 const MIN_REGULAR_WIDTH = 360;
 
-type Props = { title: string; pose: KikoPose; onClose(): void; children: ReactNode };
+type Props = {
+  title: string;
+  pose: KikoPose;
+  hasConfetti: boolean;
+  onClose(): void;
+  children: ReactNode;
+};
 
 /** A white sheet under a scene with Kiko, which takes the height that the sheet leaves. */
-export function PaywallSheet({ title, pose, onClose, children }: Props): ReactElement {
+export function PaywallSheet({ title, pose, hasConfetti, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -73,6 +80,7 @@ export function PaywallSheet({ title, pose, onClose, children }: Props): ReactEl
           <View style={[styles.foreground, { minHeight: insets.bottom + THEME.space.sm }]} />
         )}
       </ScrollView>
+      {hasConfetti && <Confetti />}
       <IconButton
         icon="close"
         accessibilityLabel={t('common.close')}

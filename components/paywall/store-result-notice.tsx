@@ -7,7 +7,7 @@ import type { StoreResult } from '@/hooks/use-purchases';
 const KIND_BY_RESULT = {
   purchased: 'success',
   restored: 'success',
-  pending: 'warning',
+  pending: 'info',
   cancelled: 'info',
   nothingToRestore: 'info',
   refused: 'error',

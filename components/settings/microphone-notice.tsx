@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
@@ -12,31 +12,21 @@ export function MicrophoneNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { system } = useServices();
   const { permission, requestPermission } = useMicrophonePermission();
-  const [hasOpeningFailed, setHasOpeningFailed] = useState(false);
 
   if (permission === null) return null;
   if (permission === 'granted') {
     return <AppText variant="caption">{t('settings.microphone.granted')}</AppText>;
   }
 
-  function openSystemSettings(): void {
-    system.openSettings().catch(() => setHasOpeningFailed(true));
-  }
-
   // The system shows its prompt only while the permission is undetermined.
   const canPrompt = permission === 'undetermined';
   return (
-    <Notice
-      kind="warning"
-      message={t(
-        hasOpeningFailed ? 'parent.systemSettings.failed' : `settings.microphone.${permission}`,
-      )}
-    >
+    <Notice kind="warning" message={t(`settings.microphone.${permission}`)}>
       <Button
         size="small"
         tone="white"
         label={t(canPrompt ? 'settings.microphone.allow' : 'settings.microphone.openSettings')}
-        onPress={canPrompt ? requestPermission : openSystemSettings}
+        onPress={canPrompt ? requestPermission : system.openSettings}
         testID="settings-microphone"
       />
     </Notice>

@@ -126,7 +126,19 @@ describe('purchase', () => {
     standIns.billing.latencyMs = 3000;
     await pressControl('paywall-subscribe');
     await emitLifecycle(standIns, 'background');
+    await advanceTime(3000);
+    await emitLifecycle(standIns, 'active');
     expect(screen.queryByTestId('gate')).toBeNull();
+  });
+
+  test('closes the gate when the app returns long after the purchase has ended', async () => {
+    const standIns = await openPaywall({ sheetOutcome: 'cancelled' });
+    standIns.billing.latencyMs = 1000;
+    await pressControl('paywall-subscribe');
+    await emitLifecycle(standIns, 'background');
+    await advanceTime(5000);
+    await emitLifecycle(standIns, 'active');
+    expect(screen.getByTestId('gate')).toBeOnTheScreen();
   });
 
   test('closes the gate on backgrounding after the purchase sheet has closed', async () => {
