@@ -29,7 +29,13 @@ export function useFullHistory(childId: string): FullHistoryState {
     };
   }, [database, childId, isLoading]);
 
+  function retry(): void {
+    // The database reports the problem again if this attempt fails too.
+    void database.dismissProblem('readFailed');
+    setResult(null);
+  }
+
   if (isLoading) return { status: 'loading' };
-  if (!result.history) return { status: 'failed', retry: () => setResult(null) };
+  if (!result.history) return { status: 'failed', retry };
   return { status: 'loaded', history: result.history };
 }

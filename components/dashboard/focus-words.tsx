@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { formatCounts } from '@/components/dashboard/format-counts';
+import { CountCaption, formatCounts } from '@/components/dashboard/count-caption';
 import { WordRow } from '@/components/dashboard/word-row';
-import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -39,32 +39,31 @@ export function FocusWords({ words, language, onPractise, onEdit }: Props): Reac
   }
   return (
     <Card title={t('dashboard.focus.title')} testID="dashboard-focus-words">
-      {words.map((word) => {
-        const summary = word.foundCount > 0 ? formatCounts(t, word) : t('dashboard.focus.notFound');
-        return (
-          <WordRow
-            key={word.vocabKey}
-            vocabKey={word.vocabKey}
-            language={language}
-            summary={summary}
-            trailing={<StatusIcon word={word} />}
-            testID={`dashboard-focus-${word.vocabKey}`}
-          >
-            <AppText variant="caption">{summary}</AppText>
-          </WordRow>
-        );
-      })}
-      <Button
-        label={t('dashboard.focus.practise')}
-        icon="play"
-        onPress={onPractise}
-        testID="dashboard-practise"
-      />
-      <TextButton
-        label={t('dashboard.focus.edit')}
-        onPress={onEdit}
-        testID="dashboard-edit-focus-words"
-      />
+      {words.map((word) => (
+        <WordRow
+          key={word.vocabKey}
+          vocabKey={word.vocabKey}
+          language={language}
+          summary={formatCounts(t, word)}
+          trailing={<StatusIcon word={word} />}
+          testID={`dashboard-focus-${word.vocabKey}`}
+        >
+          <CountCaption counts={word} />
+        </WordRow>
+      ))}
+      <View style={styles.actions}>
+        <Button
+          label={t('dashboard.focus.practise')}
+          icon="play"
+          onPress={onPractise}
+          testID="dashboard-practise"
+        />
+        <TextButton
+          label={t('dashboard.focus.edit')}
+          onPress={onEdit}
+          testID="dashboard-edit-focus-words"
+        />
+      </View>
     </Card>
   );
 }
@@ -76,3 +75,7 @@ function StatusIcon({ word }: { word: FocusWordProgress }): ReactElement {
     return <Icon name="checkmark-circle" size={STATUS_ICON_SIZE} color={THEME.tone.success.edge} />;
   return <Icon name="ellipse-outline" size={STATUS_ICON_SIZE} color={THEME.tone.white.edge} />;
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: THEME.space.xs, marginTop: THEME.space.sm, marginBottom: -THEME.space.sm },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@/components/dashboard/use-is-text-large';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Flag } from '@/components/ui/flag';
@@ -14,6 +15,7 @@ type Props = { totals: LanguageTotal[]; weekWords: WordTotal[]; isCurrentWeek: b
 
 export function LanguageTotals({ totals, weekWords, isCurrentWeek }: Props): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const weekTitle = t(isCurrentWeek ? 'dashboard.week.current' : 'dashboard.week.selected');
 
   return (
@@ -30,7 +32,7 @@ export function LanguageTotals({ totals, weekWords, isCurrentWeek }: Props): Rea
               {LANGUAGE_NAMES[total.language]}
             </AppText>
           </View>
-          <View style={styles.periods}>
+          <View style={[styles.periods, !isTextLarge && styles.row]}>
             <PeriodCounts
               title={weekTitle}
               counts={countWordsInLanguage(weekWords, total.language)}
@@ -47,8 +49,9 @@ type PeriodCountsProps = { title: string; counts: WordCounts };
 
 function PeriodCounts({ title, counts }: PeriodCountsProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View accessible style={styles.period}>
+    <View accessible style={[styles.period, !isTextLarge && styles.half]}>
       <AppText variant="caption">{title}</AppText>
       <AppText variant="label">
         {t('dashboard.languages.found', { count: counts.foundWordCount })}
@@ -61,9 +64,10 @@ function PeriodCounts({ title, counts }: PeriodCountsProps): ReactElement {
 const styles = StyleSheet.create({
   language: { gap: THEME.space.sm, marginTop: THEME.space.xs },
   name: { flexDirection: 'row', alignItems: 'center', gap: THEME.space.sm },
-  periods: { flexDirection: 'row', gap: THEME.space.sm },
+  periods: { gap: THEME.space.sm },
+  row: { flexDirection: 'row' },
+  half: { flex: 1 },
   period: {
-    flex: 1,
     paddingHorizontal: THEME.space.md,
     paddingVertical: THEME.space.sm,
     borderRadius: THEME.space.md,

@@ -12,7 +12,8 @@ import type { DatedCount } from '@/game/progress/week-progress';
 const PLOT_HEIGHT = 108;
 /** Room for the value above the highest point. */
 const TOP_MARGIN = 28;
-const BASELINE_Y = PLOT_HEIGHT - 8;
+const BOTTOM_MARGIN = 8;
+const DATE_ROW_HEIGHT = 18;
 const MIN_AXIS_COUNT = 4;
 
 /** `x` is a percentage of the width, so that the chart needs no layout pass; `y` is in dp. */
@@ -23,7 +24,9 @@ type Props = { weeks: DatedCount[] };
 export function NewWordsChart({ weeks }: Props): ReactElement {
   const { t } = useTranslation();
   const { shortDate, longDate } = useDateFormats();
-  const points = getPoints(weeks);
+  const hasNewWords = weeks.some(({ count }) => count > 0);
+  const height = hasNewWords ? PLOT_HEIGHT : TOP_MARGIN + BOTTOM_MARGIN;
+  const points = getPoints(weeks, height - BOTTOM_MARGIN);
   const summary = weeks
     .map(({ start, count }) =>
       t('dashboard.charts.weekSummary', { date: longDate.format(start), value: count }),
@@ -39,7 +42,7 @@ export function NewWordsChart({ weeks }: Props): ReactElement {
         style={styles.chart}
         testID="dashboard-new-words-chart"
       >
-        <Plot points={points} />
+        <Plot points={points} height={height} />
         {points.map(({ x, y, count }) => (
           <ChartLabel
             key={x}
@@ -53,11 +56,7 @@ export function NewWordsChart({ weeks }: Props): ReactElement {
         {points
           .filter((_, index) => index % 2 === 1)
           .map(({ x, start }) => (
-            <ChartLabel
-              key={x}
-              size={12}
-              style={[styles.label, { left: `${x}%`, top: PLOT_HEIGHT }]}
-            >
+            <ChartLabel key={x} size={12} style={[styles.label, { left: `${x}%`, bottom: 0 }]}>
               {shortDate.format(start)}
             </ChartLabel>
           ))}
@@ -66,33 +65,28 @@ export function NewWordsChart({ weeks }: Props): ReactElement {
   );
 }
 
-function getPoints(weeks: DatedCount[]): Point[] {
+function getPoints(weeks: DatedCount[], baselineY: number): Point[] {
   const axisCount = Math.max(MIN_AXIS_COUNT, ...weeks.map(({ count }) => count));
   return weeks.map((week, index) => ({
     ...week,
     x: ((index + 0.5) / weeks.length) * 100,
-    y: BASELINE_Y - (week.count / axisCount) * (BASELINE_Y - TOP_MARGIN),
+    y: baselineY - (week.count / axisCount) * (baselineY - TOP_MARGIN),
   }));
 }
 
-function Plot({ points }: { points: Point[] }): ReactElement {
+function Plot({ points, height }: { points: Point[]; height: number }): ReactElement {
   const area = [
     ...points.map(({ x, y }) => `${x},${y}`),
-    ...points.map(({ x }) => `${x},${BASELINE_Y}`).reverse(),
+    ...points.map(({ x }) => `${x},${height - BOTTOM_MARGIN}`).reverse(),
   ];
 
   return (
-    <View style={styles.plot}>
+    <View style={{ height, marginBottom: DATE_ROW_HEIGHT }}>
       {/* A polygon takes no percentages, so the area is stretched in a layer of its own. */}
-      <Svg
-        width="100%"
-        height={PLOT_HEIGHT}
-        viewBox={`0 0 100 ${PLOT_HEIGHT}`}
-        preserveAspectRatio="none"
-      >
+      <Svg width="100%" height={height} viewBox={`0 0 100 ${height}`} preserveAspectRatio="none">
         <Polygon points={area.join(' ')} fill={THEME.tone.mint.face} />
       </Svg>
-      <Svg width="100%" height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height={height} style={StyleSheet.absoluteFill}>
         {points.map(({ x, y }, index) => {
           const next = points[index + 1];
           return (
@@ -129,8 +123,7 @@ function Plot({ points }: { points: Point[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: PLOT_HEIGHT + 18, marginRight: THEME.space.sm },
-  plot: { height: PLOT_HEIGHT },
+  chart: { marginRight: THEME.space.sm },
   /** Centered on its `left`. */
   label: { position: 'absolute', width: '28%', marginLeft: '-14%' },
 });

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCounts } from '@/components/dashboard/format-counts';
+import { CountCaption, formatCounts } from '@/components/dashboard/count-caption';
 import { WordRow } from '@/components/dashboard/word-row';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -47,14 +47,13 @@ export function WeekWords({ words, isCurrentWeek }: Props): ReactElement {
 function WeekWordRow({ word }: { word: WeekWord }): ReactElement {
   const { t } = useTranslation();
   const modesText = word.modes.map((mode) => t(`common.mode.${mode}`)).join(', ');
-  const countsText = formatCounts(t, word);
   const newText = word.isNew && t('dashboard.words.new');
 
   return (
     <WordRow
       vocabKey={word.vocabKey}
       language={word.language}
-      summary={[newText, modesText, countsText].filter(Boolean).join(', ')}
+      summary={[newText, modesText, formatCounts(t, word)].filter(Boolean).join(', ')}
       badge={
         <>
           {word.saidCount > 0 && <Picture name="ui/star" size={18} />}
@@ -70,7 +69,7 @@ function WeekWordRow({ word }: { word: WeekWord }): ReactElement {
       testID={`dashboard-word-${getWordId(word)}`}
     >
       <AppText variant="caption">{modesText}</AppText>
-      <AppText variant="caption">{countsText}</AppText>
+      <CountCaption counts={word} />
     </WordRow>
   );
 }

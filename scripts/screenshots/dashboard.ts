@@ -22,6 +22,7 @@ const mia = createSampleProfile({ focusWordKeys: ['ball', 'pizza', 'spoon', 'nos
 const history = createSampleHistory(mia, 63);
 const familyData: SeedData = { profiles: [mia, leo!], ...history };
 
+/** Enough correct Finds to lift both of the last two weeks above 80%. */
 const highResults = [2, 1].flatMap((weekCount) =>
   times(100, () =>
     createSampleFind({ mode: 'mystery', at: subWeeks(new Date(), weekCount).toISOString() }),
@@ -118,6 +119,7 @@ export const SCENARIOS: Scenario[] = [
     options: { data: familyData },
     async reachState(page) {
       await openGate(page);
+      // A string, because tsx compiles an assigned function to a helper that the page lacks.
       await page.evaluate(
         'window.standIns.keyValueStore.faults.waitBeforeCall = (key) => new Promise((resolve) => key !== "finds" && resolve()); null',
       );
