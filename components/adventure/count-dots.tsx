@@ -43,13 +43,9 @@ export function CountDots({ state, maxWidth, maxDotSize, onCount }: Props): Reac
             style={{ width: size, height: size }}
             testID={`count-dot-${index + 1}`}
           >
-            {isCounted ? (
-              <AppText variant="childTitle" size={size * 0.48} allowFontScaling={false}>
-                {index + 1}
-              </AppText>
-            ) : (
-              <View style={[styles.pip, { width: size * 0.3, height: size * 0.3 }]} />
-            )}
+            <AppText variant="childTitle" size={size * 0.46} allowFontScaling={false}>
+              {index + 1}
+            </AppText>
           </RaisedPressable>
         );
       })}
@@ -65,5 +61,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: DOT_GAP,
   },
-  pip: { borderRadius: THEME.radius.pill, backgroundColor: THEME.color.ink },
 });

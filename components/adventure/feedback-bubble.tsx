@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { PopIn } from '@/components/adventure/pop-in';
 import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { Picture, type PictureName } from '@/components/ui/picture';
 import { SpeechBubble } from '@/components/ui/speech-bubble';
 import { THEME } from '@/constants/theme';
 import { getLine } from '@/content/lines';
 import { getFeedbackLineIds, type Feedback } from '@/game/round/script';
 import type { Task } from '@/game/tasks/task';
-import { useChildTranslation } from '@/hooks/use-translation';
 
 const PICTURE_BY_KIND: Partial<Record<Feedback['kind'], PictureName>> = {
   hazard: 'ui/grownUp',
@@ -21,10 +19,9 @@ const PICTURE_BY_KIND: Partial<Record<Feedback['kind'], PictureName>> = {
   captureFailed: 'ui/camera',
 };
 
-type Props = { task: Task; feedback: Feedback; onRejectName?: () => void };
+type Props = { task: Task; feedback: Feedback };
 
-export function FeedbackBubble({ task, feedback, onRejectName }: Props): ReactElement {
-  const t = useChildTranslation(task.language);
+export function FeedbackBubble({ task, feedback }: Props): ReactElement {
   const { isCompact, scale } = useAdventureLayout();
   const text = getFeedbackLineIds(task, feedback)
     .map((id) => getLine(task.language, id).text)
@@ -42,17 +39,6 @@ export function FeedbackBubble({ task, feedback, onRejectName }: Props): ReactEl
             {text}
           </AppText>
         </View>
-        {onRejectName && (
-          <Button
-            label={t('adventure.notThat')}
-            icon="arrow-undo"
-            size="small"
-            tone="white"
-            onPress={onRejectName}
-            style={styles.reject}
-            testID="not-that-button"
-          />
-        )}
       </SpeechBubble>
     </PopIn>
   );
@@ -60,12 +46,7 @@ export function FeedbackBubble({ task, feedback, onRejectName }: Props): ReactEl
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1 },
-  bubble: {
-    paddingHorizontal: THEME.space.md,
-    paddingVertical: THEME.space.sm,
-    gap: THEME.space.xs,
-  },
+  bubble: { paddingHorizontal: THEME.space.md, paddingVertical: THEME.space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: THEME.space.sm },
   text: { flexShrink: 1 },
-  reject: { alignSelf: 'flex-end' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AdultActions } from '@/components/adventure/adult-actions';
 import { CountDots } from '@/components/adventure/count-dots';
 import { FeedbackBubble } from '@/components/adventure/feedback-bubble';
 import { HintCard } from '@/components/adventure/hint-card';
@@ -10,17 +11,10 @@ import { RoundColumn } from '@/components/adventure/round-column';
 import { SearchControls } from '@/components/adventure/search-controls';
 import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
 import { Viewfinder } from '@/components/adventure/viewfinder';
-import { Button } from '@/components/ui/button';
 import { THEME } from '@/constants/theme';
 import { useServices } from '@/contexts/services-context';
-import {
-  canAdultConfirm,
-  canRejectName,
-  getCurrentTask,
-  isHintShown,
-} from '@/game/round/round-state';
+import { getCurrentTask, isHintShown } from '@/game/round/round-state';
 import type { RoundController } from '@/hooks/round/use-round';
-import { useChildTranslation } from '@/hooks/use-translation';
 
 type Props = { controller: RoundController };
 
@@ -29,8 +23,7 @@ export function SearchView({ controller }: Props): ReactElement {
   const { state, dispatch, preview } = controller;
   const { camera } = useServices();
   const task = getCurrentTask(state);
-  const t = useChildTranslation(task.language);
-  const { isCompact, scale, columnWidth, gap } = useAdventureLayout();
+  const { isCompact, scale, columnWidth } = useAdventureLayout();
   const { feedback } = state.progress;
   const dotSize = isCompact && (task.count ?? 0) > 5 ? 44 : THEME.touchTarget.child;
   // A small phone has no room for both the dots and Kiko's answer.
@@ -54,30 +47,12 @@ export function SearchView({ controller }: Props): ReactElement {
             onCount={(dotIndex) => dispatch({ type: 'dotCounted', dotIndex })}
           />
         )}
-        <View style={[styles.help, { gap }]}>
-          {canAdultConfirm(state) && (
-            <Button
-              label={t('adventure.found')}
-              icon="checkmark-circle"
-              tone="success"
-              size={isCompact ? 'small' : 'parent'}
-              onPress={() => dispatch({ type: 'adultConfirmed' })}
-              style={styles.foundButton}
-              testID="found-button"
-            />
-          )}
+        <View style={styles.help}>
           <View style={styles.answerRow}>
-            {feedback && (
-              <FeedbackBubble
-                task={task}
-                feedback={feedback}
-                onRejectName={
-                  canRejectName(state) ? () => dispatch({ type: 'nameRejected' }) : undefined
-                }
-              />
-            )}
-            {isHintShown(state) && <HintCard state={state} size={isCompact ? 80 : 104 * scale} />}
+            {feedback && <FeedbackBubble task={task} feedback={feedback} />}
+            {isHintShown(state) && <HintCard state={state} size={isCompact ? 72 : 96 * scale} />}
           </View>
+          <AdultActions state={state} dispatch={dispatch} />
         </View>
         <SearchControls controller={controller} />
       </RoundColumn>
@@ -87,7 +62,6 @@ export function SearchView({ controller }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: THEME.color.ink },
-  help: { flex: 1, flexDirection: 'column-reverse' },
+  help: { flex: 1, justifyContent: 'flex-end', gap: THEME.space.sm },
   answerRow: { flexDirection: 'row', alignItems: 'flex-end', gap: THEME.space.sm },
-  foundButton: { alignSelf: 'center' },
 });

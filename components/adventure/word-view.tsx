@@ -44,6 +44,7 @@ export function WordView({ controller, match }: Props): ReactElement {
   const textSize = isCompact ? 17 : 22 * scale;
   // A single word is already on the card; the adult needs to read only a longer model.
   const showsLine = !isListening || profile.speechLevel !== 'firstWords' || !sayBack.isMetering;
+  const showsTitle = isListening && !(isCompact && showsLine && sayBack.isMetering);
 
   return (
     <Sunburst isBright={isCheering}>
@@ -59,13 +60,13 @@ export function WordView({ controller, match }: Props): ReactElement {
               isSpeaking={isSpeaking}
             />
             <SpeechBubble style={[styles.bubble, isCompact && styles.compactBubble]}>
-              {isListening && (
+              {showsTitle && (
                 <AppText variant="childTitle" size={textSize + 2}>
                   {t('adventure.yourTurn')}
                 </AppText>
               )}
               {showsLine && (
-                <AppText variant="childBody" size={isListening ? textSize - 3 : textSize}>
+                <AppText variant="childBody" size={showsTitle ? textSize - 3 : textSize}>
                   {lineText}
                 </AppText>
               )}
