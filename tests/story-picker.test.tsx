@@ -3,8 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { pressControl } from '@/tests/support/render-app';
 import { finishTask, listSpokenLines, openMode, waitForControl } from '@/tests/support/round-steps';
 
+async function openStoryPicker() {
+  const standIns = await openMode('stories');
+  await waitForControl('story-picker-screen');
+  return standIns;
+}
+
 test('speaks the invitation and the four titles', async () => {
-  const { audioOutput } = await openMode('stories');
+  const { audioOutput } = await openStoryPicker();
 
   expect(audioOutput.utterances.at(-1).lines.map(({ text }) => text)).toEqual([
     'Pick a story!',
@@ -16,7 +22,7 @@ test('speaks the invitation and the four titles', async () => {
 });
 
 test('a tap on Kiko repeats the invitation', async () => {
-  const standIns = await openMode('stories');
+  const standIns = await openStoryPicker();
 
   await pressControl('story-prompt');
 
@@ -24,7 +30,7 @@ test('a tap on Kiko repeats the invitation', async () => {
 });
 
 test('the flag repeats the invitation in the next language', async () => {
-  const standIns = await openMode('stories');
+  const standIns = await openStoryPicker();
 
   await pressControl('story-picker-language-button');
 
@@ -35,7 +41,7 @@ test('the flag repeats the invitation in the next language', async () => {
 });
 
 test('the home button returns to Home', async () => {
-  await openMode('stories');
+  await openStoryPicker();
 
   await pressControl('story-picker-home-button');
 
@@ -43,7 +49,7 @@ test('the home button returns to Home', async () => {
 });
 
 test("a card opens its story's scene", async () => {
-  await openMode('stories');
+  await openStoryPicker();
 
   await pressControl('story-card-bath');
   await pressControl('continue-button');
@@ -55,7 +61,7 @@ test("a card opens its story's scene", async () => {
 });
 
 test('only the objects found so far appear in the scene', async () => {
-  const standIns = await openMode('stories');
+  const standIns = await openStoryPicker();
   await pressControl('story-card-bath');
   await pressControl('continue-button');
   await waitForControl('story-caption');

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Picture, type PictureName } from '@/components/ui/picture';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
@@ -52,7 +52,9 @@ export function CategoryTabs({
           style={{ width: tabSize, height: tabSize }}
           testID={`category-tab-${category}`}
         >
-          <Picture name={pictureName} size={tabSize * 0.62} />
+          <View style={[styles.pictureBacking, { borderRadius: tabSize * 0.2 }]}>
+            <Picture name={pictureName} size={tabSize * 0.6} />
+          </View>
         </RaisedPressable>
       ))}
     </ScrollView>
@@ -60,6 +62,8 @@ export function CategoryTabs({
 }
 
 const styles = StyleSheet.create({
+  // Keeps a yellow picture visible on the selected tab.
+  pictureBacking: { padding: 2, backgroundColor: THEME.color.white },
   scrollView: { flexGrow: 0, flexShrink: 0 },
   tabs: {
     flexGrow: 1,

@@ -20,9 +20,9 @@ function Background(): ReactElement {
         floorLineColor="#F7CB9C"
         baseboardColor="#FFFFFF"
       />
-      <Circle cx={160} cy={-70} r={46} fill="#FFFFFF" />
-      <Circle cx={160} cy={-70} r={37} fill="#86C4FF" />
-      <Path d="M160-107v74M123-70h74" fill="none" />
+      <Circle cx={258} cy={-40} r={36} fill="#FFFFFF" />
+      <Circle cx={258} cy={-40} r={29} fill="#86C4FF" />
+      <Path d="M258-69v58M229-40h58" fill="none" />
       <Ellipse cx={130} cy={226} rx={104} ry={19} fill="#F79FCB" />
       <Rect x={180} y={64} width={58} height={8} rx={4} fill="#F7B573" />
       <Path d="M30 150V46q0-22 22-22 14 0 18 12" fill="none" strokeWidth={9} />
@@ -44,8 +44,8 @@ function Bubbles(): ReactElement {
       <Bubble x={-40} y={70} scale={1.5} />
       <Bubble x={372} y={96} scale={1.4} />
       <Bubble x={50} y={-50} scale={1.6} />
-      <Bubble x={268} y={-96} scale={2} />
-      <Bubble x={84} y={-160} scale={1.2} />
+      <Bubble x={160} y={-36} scale={1.3} />
+      <Bubble x={30} y={-110} scale={1.2} />
     </G>
   );
 }

@@ -94,8 +94,7 @@ function Decorations(): ReactElement {
   return (
     <G>
       <Garland x={0} y={6} />
-      <Garland x={-80} y={-76} />
-      <Garland x={0} y={-158} />
+      <Garland x={-80} y={-52} />
       <Star x={106} y={68} scale={0.7} />
       <Star x={218} y={66} scale={0.9} />
       <Star x={284} y={82} scale={0.7} />
@@ -107,7 +106,7 @@ export const BIRTHDAY_SCENE: SceneDefinition = {
   Background,
   DriftingLayer: Decorations,
   drift: { x: 6, y: 2 },
-  kikoSpot: { x: 60, y: 216, size: 122 },
+  kikoSpot: { x: 66, y: 216, size: 122 },
   spotByVocabKey: {
     table: { x: 276, y: 204, size: 80 },
     chair: { x: 212, y: 238, size: 72 },

@@ -66,7 +66,7 @@ export const PICNIC_SCENE: SceneDefinition = {
   Background,
   DriftingLayer: Clouds,
   drift: { x: 12, y: 0 },
-  kikoSpot: { x: 62, y: 200, size: 122 },
+  kikoSpot: { x: 66, y: 200, size: 122 },
   spotByVocabKey: {
     basket: { x: 172, y: 188, size: 76 },
     banana: { x: 240, y: 190, size: 50 },
