@@ -58,8 +58,10 @@ export function HomeHub({ profile }: Props): ReactElement {
     }, [speakLines, stopSpeaking]),
   );
 
+  // A dialog would stay on top of the next screen.
+  useFocusEffect(useCallback(() => () => setIsChoosingPlayer(false), []));
+
   function openParentArea(destination: ParentDestination): void {
-    setIsChoosingPlayer(false);
     navigation.navigate('Parent', { destination });
   }
 

@@ -58,10 +58,10 @@ export function HomeMenu({
           style={{ width: tileWidth }}
           testID="open-sticker-book"
         >
-          <Picture name="ui/stickerBook" size={actionHeight * 0.52} />
+          <Picture name="ui/stickerBook" size={actionHeight * 0.5} />
           <AppText
             variant="childLabel"
-            size={actionHeight * 0.19}
+            size={Math.max(actionHeight * 0.19, 13)}
             numberOfLines={1}
             adjustsFontSizeToFit
             style={styles.label}

@@ -98,7 +98,15 @@ const styles = StyleSheet.create({
     backgroundColor: THEME.color.translucentInk,
   },
   heldLock: { backgroundColor: THEME.color.ink },
-  hint: { position: 'absolute', top: 62, right: 0, width: 230, pointerEvents: 'none' },
+  hint: {
+    position: 'absolute',
+    top: 62,
+    right: 0,
+    width: 230,
+    minHeight: 92,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   track: {
     height: 14,
     overflow: 'hidden',

@@ -15,7 +15,7 @@ import { WindowShell } from '@/components/ui/window-shell';
 import { THEME } from '@/constants/theme';
 
 /** The height of everything but the illustration, at a font scale of 1. */
-const TEXT_HEIGHT_DP = 630;
+const TEXT_HEIGHT_DP = 620;
 
 type Props = {
   permission: 'camera' | 'microphone';
@@ -35,7 +35,11 @@ export function PermissionStep({
   onSkip,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const sceneHeight = clamp(useWindowDimensions().height - TEXT_HEIGHT_DP, { min: 110, max: 340 });
+  const { width, height } = useWindowDimensions();
+  const sceneHeight = clamp(Math.min(height - TEXT_HEIGHT_DP, width * 0.58), {
+    min: 110,
+    max: 360,
+  });
   const isCamera = permission === 'camera';
 
   return (
@@ -70,7 +74,7 @@ export function PermissionStep({
           </RaisedSurface>
         </Landscape>
       </View>
-      <AppText variant="title" size={22} role="heading" align="center">
+      <AppText variant="title" size={22} role="heading" align="center" style={styles.heading}>
         {t(`onboarding.${permission}.question`)}
       </AppText>
       <FactRow
@@ -106,5 +110,6 @@ const styles = StyleSheet.create({
   },
   pictureCard: { transform: [{ rotate: '6deg' }] },
   picture: { margin: THEME.space.md },
+  heading: { marginHorizontal: THEME.space.xxl, marginVertical: THEME.space.xs },
   footnote: { marginTop: 'auto' },
 });

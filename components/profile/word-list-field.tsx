@@ -50,7 +50,9 @@ export function WordListField({ name, onOpenPicker }: Props): ReactElement {
       <ListRow
         title={t(`profiles.words.${name}.choose`)}
         subtitle={t(`profiles.words.${name}.count`, counts)}
-        leading={<Picture name={name === 'focusWordKeys' ? 'ui/target' : 'ui/moon'} size={36} />}
+        leading={
+          <Picture name={name === 'focusWordKeys' ? 'ui/target' : 'mode/furniture'} size={36} />
+        }
         onPress={() => onOpenPicker(name)}
         testID={name === 'focusWordKeys' ? 'choose-focus-words' : 'choose-excluded-words'}
       />
