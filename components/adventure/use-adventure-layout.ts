@@ -1,11 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clamp } from 'remeda';
 
 import { THEME } from '@/constants/theme';
 
 const COMPACT_HEIGHT_DP = 680;
-const TABLET_SHORT_SIDE_DP = 600;
-const TABLET_SCALE = 1.3;
+/** The safe area of the phone for which the sizes are written. */
+const REFERENCE_SIZE_DP = { width: 390, height: 780 };
+const SCALE_LIMITS = { min: 1, max: 1.5 };
 
 export type AdventureLayout = {
   width: number;
@@ -25,7 +27,12 @@ export type AdventureLayout = {
 export function useAdventureLayout(): AdventureLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isCompact = height - insets.top - insets.bottom < COMPACT_HEIGHT_DP;
+  const safeHeight = height - insets.top - insets.bottom;
+  const isCompact = safeHeight < COMPACT_HEIGHT_DP;
+  const fittingScale = Math.min(
+    width / REFERENCE_SIZE_DP.width,
+    safeHeight / REFERENCE_SIZE_DP.height,
+  );
   const gap = isCompact ? THEME.space.sm : THEME.space.lg;
   const paddingTop = insets.top + THEME.space.sm;
   const paddingBottom = insets.bottom + gap;
@@ -34,7 +41,7 @@ export function useAdventureLayout(): AdventureLayout {
     width,
     height,
     isCompact,
-    scale: Math.min(width, height) >= TABLET_SHORT_SIDE_DP ? TABLET_SCALE : 1,
+    scale: clamp(fittingScale, SCALE_LIMITS),
     columnWidth: Math.min(width - 2 * gap, THEME.maxContentWidth),
     gap,
     paddingTop,

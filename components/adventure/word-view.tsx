@@ -29,6 +29,12 @@ function getBubbleLineId({ phase, profile }: RoundState, { task, vocabKey }: Att
   return getModelLineId(task, vocabKey, profile.speechLevel);
 }
 
+/** The title has two lines, and a name has up to 20 characters. */
+function getCheerFontSize(name: string, isCompact: boolean): number {
+  if (name.length > 12) return 20;
+  return name.length > 7 || isCompact ? 28 : 40;
+}
+
 type Props = { controller: RoundController; match: Attempt };
 
 /** From the match to the cheer: counting, naming, the say-back and the celebration. */
@@ -92,7 +98,7 @@ export function WordView({ controller, match }: Props): ReactElement {
               <OutlinedTitle
                 text={t('adventure.cheer', { name: profile.name })}
                 typedText={profile.name}
-                size={profile.name.length > 7 || isCompact ? 28 : 40}
+                size={getCheerFontSize(profile.name, isCompact)}
                 testID="cheer-title"
               />
             </PopIn>

@@ -37,6 +37,8 @@ const MIN_DURATION_MS_BY_PHASE: Partial<Record<Phase, number>> = {
   safety: 4000,
   storyOpening: 3500,
   counting: 400,
+  // With sound off, the second tap of a double tap would otherwise land on "We said it!".
+  naming: 500,
   cheering: 1800,
   storyScene: 2200,
   storyEnding: 3500,

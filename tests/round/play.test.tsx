@@ -62,6 +62,16 @@ test('captures while Kiko is still speaking the prompt', async () => {
 });
 
 describe('say-back', () => {
+  test('does not offer "We said it!" within a double tap on "Spot it!" when sound is off', async () => {
+    const standIns = await startAdventure('explore', { data: { settings: { soundOn: false } } });
+    standIns.setScene({ itemKey: 'cup' });
+
+    await pressControl('spot-button');
+    await advanceTime(300);
+
+    expect([isShown('word-card'), isShown('said-button')]).toEqual([true, false]);
+  });
+
   test('cheers 800 ms after a voice ends and stores saidAloud', async () => {
     const standIns = await startSayBack();
 
