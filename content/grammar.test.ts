@@ -12,6 +12,8 @@ const CASES: [language: Language, rule: string, id: LineId, expectedText: string
   ['fr', 'elision', 'word.scarf.prompt.firstWords', "Une écharpe\u00a0! Où est l'écharpe\u00a0?"],
   ['fr', '"ton" before a feminine vowel', 'word.ear.name', 'Touche ton oreille\u00a0!'],
   ['fr', 'partitive article', 'word.water.name', "C'est de l'eau\u00a0!"],
+  ['fr', 'feminine possessive', 'word.toyCar.prompt.phrases', 'On cherche ta petite voiture.'],
+  ['pt', 'color is not used as a noun', 'word.black.phrase', 'Isso é preto!'],
   ['pt', 'masculine "two"', 'count.cup.2.total', 'Dois copos!'],
   ['pt', 'feminine "two"', 'count.chair.2.total', 'Duas cadeiras!'],
   ['pt', 'contraction of "em"', 'word.mouth.name', 'Toque na sua boca!'],
@@ -31,10 +33,12 @@ const CASES: [language: Language, rule: string, id: LineId, expectedText: string
   ['nl', 'capital IJ', 'word.iceCream.word', 'IJsje!'],
   ['ko', 'copula after a consonant', 'word.cup.name', '컵이야!'],
   ['ko', 'copula after a vowel', 'word.chair.name', '의자야!'],
+  ['ko', 'exclamatory ending after a consonant', 'word.cup.again', '또 컵이네!'],
+  ['ko', 'exclamatory ending after a vowel', 'word.chair.again', '또 의자네!'],
   ['ko', 'native numeral with counter', 'count.book.3.total', '책 세 권!'],
   ['ko', 'verb for footwear', 'word.sock.phrase', '양말을 신어!'],
   ['ko', 'verb for headwear', 'word.hat.phrase', '모자를 써!'],
-  ['ko', 'letter name', 'letter.ㄱ.prompt', '기역! 이 글자로 시작하는 것을 찾아봐!'],
+  ['ko', 'letter name', 'letter.ㄱ.prompt', '기역! 이 글자로 시작하는 걸 찾아봐!'],
 ];
 
 test.each(CASES)('%s: %s', (language, _rule, id, expectedText) => {
