@@ -30,8 +30,6 @@ const MARKER_SIDE = 40;
 const MARKER_COLUMN_COUNT = 3;
 const MARKER_PITCH = 70;
 
-const SKIN_COLOR: Rgb = [215, 160, 130];
-
 function getColorSample(colorKey: string): Rgb {
   const color = COLOR_SAMPLES[colorKey];
   if (color === undefined) throw new Error(`Scene colorKey "${colorKey}" is not a color.`);
@@ -80,8 +78,8 @@ function drawMarkers(frame: Frame, count: number): void {
   }
 }
 
-/** Draws what the recognizer reads from pixels: quality, color, skin and instance positions. */
-export function drawScene({ colorKey, count = 0, bodyRegion, quality }: Scene): Frame {
+/** Draws what the recognizer reads from pixels: quality, color and instance positions. */
+export function drawScene({ colorKey, count = 0, quality }: Scene): Frame {
   const pixels = new Uint8Array(FRAME_WIDTH * FRAME_HEIGHT * 3);
   const frame = { width: FRAME_WIDTH, height: FRAME_HEIGHT, pixels };
   if (quality === 'dark') return frame;
@@ -90,7 +88,6 @@ export function drawScene({ colorKey, count = 0, bodyRegion, quality }: Scene): 
     return frame;
   }
   drawBackground(frame);
-  if (bodyRegion !== undefined) fillRectangle(frame, 40, 120, 142, 240, SKIN_COLOR);
   if (colorKey !== undefined) fillRectangle(frame, 60, 135, 102, 210, getColorSample(colorKey));
   drawMarkers(frame, count);
   return frame;

@@ -1,9 +1,10 @@
 import type { BodyRegion } from '@/content/enums';
 import { drawScene, MARKER_COLOR } from '@/dev/scripted-frame';
 import { ANCHORS } from '@/recognition/anchors';
+import { MIDDLE_FINGER_BASE, MIDDLE_FINGER_TIP } from '@/recognition/body';
 import { BOX_CENTER_SCALE, BOX_SIZE_SCALE } from '@/recognition/detector';
 import type { Region } from '@/recognition/frame';
-import { CLASSIFIER_KEYS, DETECTOR_KEYS } from '@/recognition/labels';
+import { CLASSIFIER_CLASSES, DETECTOR_KEYS } from '@/recognition/labels';
 import { MODEL_SPECS } from '@/recognition/model-specs';
 import type { Frame, ModelName, ModelRuntime } from '@/recognition/types';
 
@@ -26,8 +27,10 @@ export type ScriptedVision = {
 const CERTAIN_LOGIT = 8;
 
 function createClassifierOutputs({ itemKey }: Scene): Float32Array[] {
-  const probabilities = new Float32Array(CLASSIFIER_KEYS.length);
-  const classIndex = itemKey === undefined ? -1 : CLASSIFIER_KEYS.indexOf(itemKey);
+  const probabilities = new Float32Array(CLASSIFIER_CLASSES.length);
+  const classIndex = CLASSIFIER_CLASSES.findIndex(
+    ({ items }) => items.length === 1 && items[0]?.key === itemKey,
+  );
   if (classIndex >= 0) probabilities[classIndex] = 1;
   return [probabilities];
 }
@@ -89,6 +92,15 @@ function createBodyOutputs(name: ModelName, score: number): Float32Array[] {
   );
 }
 
+/** The hand model also fits a foot, but with short digits. */
+function createHandOutputs(bodyRegion: BodyRegion | undefined): Float32Array[] {
+  const outputs = createBodyOutputs('hand', bodyRegion === 'hand' || bodyRegion === 'foot' ? 1 : 0);
+  const landmarks = outputs[0]!;
+  landmarks[MIDDLE_FINGER_BASE * 3] = 50;
+  landmarks[MIDDLE_FINGER_TIP * 3] = bodyRegion === 'hand' ? 100 : 70;
+  return outputs;
+}
+
 function createOutputs(name: ModelName, scene: Scene, input: Float32Array): Float32Array[] {
   const { bodyRegion } = scene;
   switch (name) {
@@ -99,7 +111,7 @@ function createOutputs(name: ModelName, scene: Scene, input: Float32Array): Floa
     case 'face':
       return createBodyOutputs(name, bodyRegion === 'face' ? CERTAIN_LOGIT : -CERTAIN_LOGIT);
     case 'hand':
-      return createBodyOutputs(name, bodyRegion === 'hand' ? 1 : 0);
+      return createHandOutputs(bodyRegion);
     case 'palm':
       return createBodyOutputs(
         name,

@@ -1,5 +1,5 @@
 import { ANCHORS } from '@/recognition/anchors';
-import type { Region } from '@/recognition/frame';
+import type { Region, View } from '@/recognition/frame';
 import { DETECTOR_KEYS } from '@/recognition/labels';
 import type { ModelRunner } from '@/recognition/model-runner';
 import type { Frame } from '@/recognition/types';
@@ -9,7 +9,7 @@ export type Detection = { vocabKey: string; score: number; box: Region };
 export const BOX_CENTER_SCALE = 10;
 export const BOX_SIZE_SCALE = 5;
 
-const MIN_SCORE = 0.2;
+const MIN_SCORE = 0.25;
 const MIN_LOGIT = Math.log(MIN_SCORE / (1 - MIN_SCORE));
 
 export function applySigmoid(logit: number): number {
@@ -32,21 +32,25 @@ function decodeBox(offsets: Float32Array, anchorIndex: number, region: Region): 
   };
 }
 
-/** Returns boxes in frame pixels, with raw scores and before any suppression of overlaps. */
+/**
+ * Returns the boxes of `vocabKeys` with raw scores, before any suppression of overlaps. They are
+ * in frame pixels, without the view's rotation.
+ */
 export async function detectObjects(
   runModel: ModelRunner,
   frame: Frame,
-  region: Region,
+  view: View,
+  vocabKeys: readonly string[],
 ): Promise<Detection[]> {
-  const { coordinates, scores: logits } = await runModel('detector', frame, region);
+  const { coordinates, scores: logits } = await runModel('detector', frame, view);
   const classCount = DETECTOR_KEYS.length;
   const logitCount = logits.length;
   const detections: Detection[] = [];
   DETECTOR_KEYS.forEach((vocabKey, classIndex) => {
-    if (vocabKey === null) return;
+    if (vocabKey === null || !vocabKeys.includes(vocabKey)) return;
     for (let index = classIndex; index < logitCount; index += classCount) {
       if (logits[index]! < MIN_LOGIT) continue;
-      const box = decodeBox(coordinates, Math.floor(index / classCount), region);
+      const box = decodeBox(coordinates, Math.floor(index / classCount), view);
       detections.push({ vocabKey, score: applySigmoid(logits[index]!), box });
     }
   });

@@ -1,28 +1,77 @@
 import type { Frame } from '@/recognition/types';
 
-export function findQualityProblem({ width, height, pixels }: Frame): 'tooDark' | 'blurry' | null {
-  let sum = 0;
-  let squaredSum = 0;
-  let laplacianSum = 0;
-  let count = 0;
-  const stride = width * 6;
-  for (let y = 2; y < height - 2; y += 5) {
-    for (let x = 2; x < width - 2; x += 5) {
+/** A `soft` frame is worth analyzing, but its blur explains a result with nothing in it. */
+export type FrameQuality = 'sharp' | 'soft' | 'blurry' | 'tooDark';
+
+/** In pixels. */
+const SAMPLE_STEP = 8;
+const DETAIL_RADIUS = 2;
+const CONTRAST_RADIUS = 6;
+
+/** Brightness is a pixel's largest channel, so that a deep blue or red does not count as dark. */
+const MAX_DARK_BRIGHTNESS = 56;
+/** A black object in a lit room lowers the mean brightness but leaves some of the frame lit. */
+const MIN_LIT_BRIGHTNESS = 140;
+const MIN_LIT_FRACTION = 0.1;
+/** A frame that is white throughout shows glare, not an object. */
+const MIN_GLARE_BRIGHTNESS = 253;
+
+/** Below this mean squared gradient, the frame is a plain surface and has no edge to blur. */
+const MIN_CONTRAST = 100;
+/** Sharpness is the mean squared Laplacian divided by the mean squared gradient. */
+const MAX_BLURRY_SHARPNESS = 0.035;
+const MAX_SOFT_SHARPNESS = 0.13;
+
+type FrameStatistics = {
+  brightness: number;
+  litFraction: number;
+  detail: number;
+  contrast: number;
+};
+
+function measureFrame({ width, height, pixels }: Frame): FrameStatistics {
+  const nearX = DETAIL_RADIUS * 3;
+  const nearY = nearX * width;
+  const farX = CONTRAST_RADIUS * 3;
+  const farY = farX * width;
+  let sampleCount = 0;
+  let brightnessSum = 0;
+  let litCount = 0;
+  let detailSum = 0;
+  let contrastSum = 0;
+  for (let y = CONTRAST_RADIUS; y < height - CONTRAST_RADIUS; y += SAMPLE_STEP) {
+    for (let x = CONTRAST_RADIUS; x < width - CONTRAST_RADIUS; x += SAMPLE_STEP) {
+      // Edges are measured on the green channel, which carries most of the luma.
       const index = (y * width + x) * 3 + 1;
-      const value = pixels[index]!;
-      sum += value;
-      squaredSum += value ** 2;
-      laplacianSum +=
-        (4 * value -
-          pixels[index - 6]! -
-          pixels[index + 6]! -
-          pixels[index - stride]! -
-          pixels[index + stride]!) **
-        2;
-      count++;
+      const brightness = Math.max(pixels[index - 1]!, pixels[index]!, pixels[index + 1]!);
+      const neighborSum =
+        pixels[index - nearX]! +
+        pixels[index + nearX]! +
+        pixels[index - nearY]! +
+        pixels[index + nearY]!;
+      const laplacian = 4 * pixels[index]! - neighborSum;
+      const gradientX = pixels[index + farX]! - pixels[index - farX]!;
+      const gradientY = pixels[index + farY]! - pixels[index - farY]!;
+      sampleCount++;
+      brightnessSum += brightness;
+      if (brightness >= MIN_LIT_BRIGHTNESS) litCount++;
+      detailSum += laplacian * laplacian;
+      contrastSum += gradientX * gradientX + gradientY * gradientY;
     }
   }
-  if (sum / count < 45) return 'tooDark';
-  const variance = squaredSum / count - (sum / count) ** 2;
-  return laplacianSum / count < 20 && variance > 400 ? 'blurry' : null;
+  return {
+    brightness: brightnessSum / sampleCount,
+    litFraction: litCount / sampleCount,
+    detail: detailSum / sampleCount,
+    contrast: contrastSum / sampleCount,
+  };
+}
+
+export function assessQuality(frame: Frame): FrameQuality {
+  const { brightness, litFraction, detail, contrast } = measureFrame(frame);
+  if (brightness < MAX_DARK_BRIGHTNESS && litFraction < MIN_LIT_FRACTION) return 'tooDark';
+  if (contrast < MIN_CONTRAST) return brightness >= MIN_GLARE_BRIGHTNESS ? 'blurry' : 'sharp';
+  const sharpness = detail / contrast;
+  if (sharpness < MAX_BLURRY_SHARPNESS) return 'blurry';
+  return sharpness < MAX_SOFT_SHARPNESS ? 'soft' : 'sharp';
 }

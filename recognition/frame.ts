@@ -3,6 +3,9 @@ import { type Frame, FRAME_LONG_SIDE } from '@/recognition/types';
 /** A rectangle in frame pixels. It may extend beyond the frame. */
 export type Region = { left: number; top: number; width: number; height: number };
 
+/** What a model sees: a region, rotated clockwise about its center by `angle` in radians. */
+export type View = Region & { angle?: number; isMirrored?: boolean };
+
 const MIN_FRAME_SIDE = 32;
 
 export function assertValidFrame({ width, height, pixels }: Frame): void {
@@ -24,14 +27,15 @@ export function getCenteredRegion(frame: Frame, width: number, height: number): 
   return { left: (frame.width - width) / 2, top: (frame.height - height) / 2, width, height };
 }
 
-export function getWholeRegion(frame: Frame): Region {
-  return getCenteredRegion(frame, frame.width, frame.height);
+/** The larger of the frame's short side and the fraction `coverage` of its long side. */
+export function getCoveringSide({ width, height }: Frame, coverage: number): number {
+  return Math.max(Math.min(width, height), coverage * Math.max(width, height));
 }
 
-/** At `scale` 1, the largest square inside the frame. */
-export function getCenteredSquare(frame: Frame, scale = 1): Region {
-  const side = Math.min(frame.width, frame.height) * scale;
-  return getCenteredRegion(frame, side, side);
+/** The central square, lengthened if necessary to span `coverage` of the frame's long side. */
+export function getCentralRegion(frame: Frame, coverage: number): Region {
+  const side = getCoveringSide(frame, coverage);
+  return getCenteredRegion(frame, Math.min(side, frame.width), Math.min(side, frame.height));
 }
 
 export function getArea(region: Region): number {

@@ -1,4 +1,4 @@
-import recognizerLabels from '@/content/recognizer-labels.json';
+import { VOCABULARY, type VocabItem } from '@/content/vocabulary';
 import imagenetClasses from '@/recognition/imagenet-classes.json';
 
 const DETECTOR_CLASSES = [
@@ -28,18 +28,28 @@ const DETECTOR_CLASSES = [
   'Car',
 ];
 
-const VOCAB_KEY_BY_LABEL = new Map(
-  Object.entries<{ labels: string[] }>(recognizerLabels).flatMap(([vocabKey, { labels }]) =>
-    labels.map((label) => [label, vocabKey] as const),
-  ),
-);
+const FRUIT_KEYS = ['fruit', 'apple', 'banana', 'lemon', 'orangeFruit', 'pineapple', 'strawberry'];
 
-/** The vocabulary key of each classifier output, or null for a class that is no word. */
-export const CLASSIFIER_KEYS = imagenetClasses.map(
-  (className) => VOCAB_KEY_BY_LABEL.get(className) ?? null,
-);
+const ITEMS_BY_LABEL = new Map<string, VocabItem[]>();
+for (const item of VOCABULARY) {
+  for (const label of item.labels) {
+    ITEMS_BY_LABEL.set(label, [...(ITEMS_BY_LABEL.get(label) ?? []), item]);
+  }
+}
 
-/** The same for the detector, whose labels have the prefix `detector:` in the label map. */
+/** Each classifier output with the words that list its label: none, one, or several. */
+export const CLASSIFIER_CLASSES = imagenetClasses.map((label) => ({
+  label,
+  items: ITEMS_BY_LABEL.get(label) ?? [],
+}));
+
+/** The word of each detector class, or null. Its label has the prefix `detector:`. */
 export const DETECTOR_KEYS = DETECTOR_CLASSES.map(
-  (className) => VOCAB_KEY_BY_LABEL.get(`detector:${className}`) ?? null,
+  (className) => ITEMS_BY_LABEL.get(`detector:${className}`)?.[0]?.key ?? null,
 );
+
+/** The general word that covers `item`, or null. A general word covers itself. */
+export function getGeneralKey({ key, category }: VocabItem): string | null {
+  if (category === 'clothes' || category === 'furniture') return category;
+  return FRUIT_KEYS.includes(key) ? 'fruit' : null;
+}

@@ -1,6 +1,6 @@
-import type { Region } from '@/recognition/frame';
+import type { View } from '@/recognition/frame';
 import { MODEL_SPECS } from '@/recognition/model-specs';
-import { resampleRegion } from '@/recognition/resample';
+import { resampleView } from '@/recognition/resample';
 import type { Frame, ModelName, ModelRuntime } from '@/recognition/types';
 
 export type ModelOutput = {
@@ -9,7 +9,7 @@ export type ModelOutput = {
   scores: Float32Array;
 };
 
-export type ModelRunner = (name: ModelName, frame: Frame, region: Region) => Promise<ModelOutput>;
+export type ModelRunner = (name: ModelName, frame: Frame, view: View) => Promise<ModelOutput>;
 
 function parseOutputs(name: ModelName, outputs: Float32Array[]): ModelOutput {
   const { outputLengths, scoreOutputIndex } = MODEL_SPECS[name];
@@ -26,20 +26,20 @@ function parseOutputs(name: ModelName, outputs: Float32Array[]): ModelOutput {
   return { coordinates: outputs[0]!, scores: outputs[scoreOutputIndex]! };
 }
 
-/** Runs a model on a region of a frame, with one reused input buffer per model. */
+/** Runs a model on a view of a frame, with one reused input buffer per model. */
 export function createModelRunner(runtime: ModelRuntime): ModelRunner {
   const idleInputs = new Map<ModelName, Float32Array>();
 
-  return async (name, frame, region) => {
+  return async (name, frame, view) => {
     // An overlapping call, as after a timeout, finds no idle buffer and allocates its own.
     const input = idleInputs.get(name) ?? new Float32Array(MODEL_SPECS[name].inputSide ** 2 * 3);
     idleInputs.delete(name);
     try {
       await runtime.loadModel(name);
-      resampleRegion(frame, region, name, input);
+      resampleView(frame, view, name, input);
       return parseOutputs(name, await runtime.runModel(name, input));
     } finally {
-      // No pixel data may outlive the recognition.
+      // No pixel data may outlive the recognition, and resampleView expects a zeroed buffer.
       input.fill(0);
       idleInputs.set(name, input);
     }

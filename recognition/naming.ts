@@ -1,19 +1,94 @@
-import { getCenteredSquare } from '@/recognition/frame';
-import { CLASSIFIER_KEYS } from '@/recognition/labels';
+import { partition } from 'remeda';
+
+import { getVocabItem } from '@/content/vocabulary';
+import { scoreClassifierOutput, type WordScores } from '@/recognition/classifier-scores';
+import { detectObjects } from '@/recognition/detector';
+import { scoreDetections } from '@/recognition/detector-scores';
+import { getCentralRegion, type View } from '@/recognition/frame';
+import { DETECTOR_KEYS, getGeneralKey } from '@/recognition/labels';
 import type { ModelRunner } from '@/recognition/model-runner';
+import { estimateTilt } from '@/recognition/tilt';
 import type { Frame, ScoredItem } from '@/recognition/types';
 
-const TEMPERATURE = 0.75;
+const MIN_ITEM_SCORE = 0.6;
+const MAX_ITEM_COUNT = 3;
 
-export async function nameItems(runModel: ModelRunner, frame: Frame): Promise<ScoredItem[]> {
-  const { scores } = await runModel('classifier', frame, getCenteredSquare(frame));
-  const weights = scores.map((probability) => probability ** (1 / TEMPERATURE));
-  const total = weights.reduce((sum, weight) => sum + weight, 0);
-  const itemScores = new Map<string, number>();
-  CLASSIFIER_KEYS.forEach((key, index) => {
-    if (key !== null) itemScores.set(key, (itemScores.get(key) ?? 0) + weights[index]! / total);
-  });
-  return [...itemScores]
+/** The fraction of the frame's long side in each classifier view. */
+const FIRST_VIEW_COVERAGE = 0.7;
+const SECOND_VIEW_COVERAGE = 0.9;
+
+/** Outside this range of first-view scores, more model runs rarely change the result. */
+const UNCERTAIN_SCORE_RANGE = { min: 0.3, max: 0.75 };
+
+/** How far the classifier's best other word discounts a detection. */
+const RIVAL_WEIGHT = 0.5;
+
+const DETECTED_KEYS = DETECTOR_KEYS.filter((key) => key !== null);
+
+function rankWords(scores: WordScores): ScoredItem[] {
+  return [...scores]
     .map(([vocabKey, score]) => ({ vocabKey, score }))
-    .filter(({ score }) => score >= 0.6);
+    .sort((first, second) => second.score - first.score);
+}
+
+function isSpecific({ vocabKey }: ScoredItem): boolean {
+  return !getVocabItem(vocabKey).isGeneral;
+}
+
+function isUncertain(scores: WordScores): boolean {
+  const words = rankWords(scores);
+  const bestScore = words[0]?.score ?? 0;
+  const bestSpecificScore = words.find(isSpecific)?.score ?? 0;
+  return bestScore >= UNCERTAIN_SCORE_RANGE.min && bestSpecificScore < UNCERTAIN_SCORE_RANGE.max;
+}
+
+/** Averages two views, but a hazard keeps its higher score: one view of it is enough. */
+function combineViews(first: WordScores, second: WordScores): WordScores {
+  return new Map(
+    [...first].map(([vocabKey, firstScore]) => {
+      const secondScore = second.get(vocabKey) ?? 0;
+      const isHazard = getVocabItem(vocabKey).safetyClass === 'hazard';
+      return [
+        vocabKey,
+        isHazard ? Math.max(firstScore, secondScore) : (firstScore + secondScore) / 2,
+      ];
+    }),
+  );
+}
+
+/** A detection raises its word's score as independent evidence, and lowers none. */
+function addDetections(classifierScores: WordScores, detectorScores: WordScores): WordScores {
+  const specificWords = rankWords(classifierScores).filter(isSpecific);
+  const scores = new Map(classifierScores);
+  for (const [vocabKey, detectorScore] of detectorScores) {
+    const rivalScore = specificWords.find((word) => word.vocabKey !== vocabKey)?.score ?? 0;
+    const evidence = detectorScore * (1 - RIVAL_WEIGHT * rivalScore);
+    scores.set(vocabKey, 1 - (1 - (scores.get(vocabKey) ?? 0)) * (1 - evidence));
+  }
+  return scores;
+}
+
+function selectItems(scores: WordScores): ScoredItem[] {
+  const words = rankWords(scores).filter(({ score }) => score >= MIN_ITEM_SCORE);
+  const [specificWords, generalWords] = partition(words, isSpecific);
+  const coveredKeys = specificWords.map(({ vocabKey }) => getGeneralKey(getVocabItem(vocabKey)));
+  const fallbackWords = generalWords.filter(({ vocabKey }) => !coveredKeys.includes(vocabKey));
+  return [...specificWords, ...fallbackWords].slice(0, MAX_ITEM_COUNT);
+}
+
+/** A clear frame costs one classifier run; an uncertain one adds a second view and the detector. */
+export async function nameItems(runModel: ModelRunner, frame: Frame): Promise<ScoredItem[]> {
+  const angle = estimateTilt(frame);
+  const getView = (coverage: number): View => ({ ...getCentralRegion(frame, coverage), angle });
+  const classifyView = async (view: View): Promise<WordScores> =>
+    scoreClassifierOutput((await runModel('classifier', frame, view)).scores);
+
+  const firstScores = await classifyView(getView(FIRST_VIEW_COVERAGE));
+  if (!isUncertain(firstScores)) return selectItems(firstScores);
+
+  const secondScores = await classifyView({ ...getView(SECOND_VIEW_COVERAGE), isMirrored: true });
+  const detections = await detectObjects(runModel, frame, getView(1), DETECTED_KEYS);
+  return selectItems(
+    addDetections(combineViews(firstScores, secondScores), scoreDetections(detections, frame)),
+  );
 }

@@ -2,10 +2,19 @@ import { findBodyRegion } from '@/recognition/body';
 import { findDominantColor } from '@/recognition/color';
 import { countInstances } from '@/recognition/counting';
 import { assertValidFrame } from '@/recognition/frame';
-import { findQualityProblem } from '@/recognition/frame-quality';
+import { assessQuality } from '@/recognition/frame-quality';
 import { createModelRunner } from '@/recognition/model-runner';
 import { nameItems } from '@/recognition/naming';
-import { MODEL_NAMES, type ModelRuntime, type Recognizer } from '@/recognition/types';
+import {
+  type FrameAnalysis,
+  MODEL_NAMES,
+  type ModelRuntime,
+  type Recognizer,
+} from '@/recognition/types';
+
+function isEmpty({ items, colorKey, instanceCount, bodyRegion }: FrameAnalysis): boolean {
+  return items.length === 0 && colorKey === null && instanceCount === 0 && bodyRegion === null;
+}
 
 export function createRecognizer(runtime: ModelRuntime): Recognizer {
   const runModel = createModelRunner(runtime);
@@ -17,10 +26,10 @@ export function createRecognizer(runtime: ModelRuntime): Recognizer {
 
     async recognizeFrame(frame, request) {
       assertValidFrame(frame);
-      const problem = findQualityProblem(frame);
-      if (problem !== null) return { status: problem };
+      const quality = assessQuality(frame);
+      if (quality === 'tooDark' || quality === 'blurry') return { status: quality };
 
-      return {
+      const analysis: FrameAnalysis = {
         status: 'analyzed',
         // Every request names objects, so that a hazard in view never earns a cheer.
         items: await nameItems(runModel, frame),
@@ -30,6 +39,7 @@ export function createRecognizer(runtime: ModelRuntime): Recognizer {
         bodyRegion:
           request.kind === 'body' ? await findBodyRegion(runModel, frame, request.region) : null,
       };
+      return quality === 'soft' && isEmpty(analysis) ? { status: 'blurry' } : analysis;
     },
   };
 }

@@ -1,61 +1,48 @@
-import type { Region } from '@/recognition/frame';
+import type { View } from '@/recognition/frame';
 import { MODEL_SPECS } from '@/recognition/model-specs';
 import type { Frame, ModelName } from '@/recognition/types';
 
-const TAP_COUNT = 4;
+/** Coordinates are 16.16 fixed point: without a JIT, integers are far cheaper than floats. */
+const FIXED_POINT_ONE = 1 << 16;
 
-const normalizationTables = new Map<ModelName, Float32Array>();
-
-/** Maps the sum of TAP_COUNT bytes to the model's input value. */
-function getNormalizationTable(name: ModelName): Float32Array {
-  const { mean, deviation } = MODEL_SPECS[name];
-  const table =
-    normalizationTables.get(name) ??
-    Float32Array.from(
-      { length: 255 * TAP_COUNT + 1 },
-      (_, sum) => (sum / TAP_COUNT - mean) / deviation,
-    );
-  normalizationTables.set(name, table);
-  return table;
-}
-
-/** The source index at `phase` (0 to 1) of each output pixel, clamped to the frame. */
-function getSourceIndices(
-  start: number,
-  length: number,
-  limit: number,
-  side: number,
-  phase: number,
-): number[] {
-  return Array.from({ length: side }, (_, index) =>
-    Math.min(Math.max(Math.floor(start + ((index + phase) * length) / side), 0), limit - 1),
-  );
-}
-
-/** Writes `region` of `frame` to `input`, scaled and normalized for the model. */
-export function resampleRegion(
-  frame: Frame,
-  region: Region,
-  name: ModelName,
-  input: Float32Array,
-): void {
+/**
+ * Writes `view` of `frame` to `input`, normalized for the model. Samples outside the frame are
+ * skipped, so a zeroed `input` is the padding. Nearest-neighbor sampling names objects as well as
+ * bilinear sampling, with a quarter of the reads.
+ */
+export function resampleView(frame: Frame, view: View, name: ModelName, input: Float32Array): void {
   const { width, height, pixels } = frame;
-  const side = MODEL_SPECS[name].inputSide;
-  const table = getNormalizationTable(name);
-  const leftColumns = getSourceIndices(region.left, region.width, width, side, 0.25);
-  const rightColumns = getSourceIndices(region.left, region.width, width, side, 0.75);
-  const topRows = getSourceIndices(region.top, region.height, height, side, 0.25);
-  const bottomRows = getSourceIndices(region.top, region.height, height, side, 0.75);
-  let index = 0;
-  for (let y = 0; y < side; y++) {
-    const top = pixels.subarray(topRows[y]! * width * 3);
-    const bottom = pixels.subarray(bottomRows[y]! * width * 3);
-    for (let x = 0; x < side; x++) {
-      let left = leftColumns[x]! * 3;
-      let right = rightColumns[x]! * 3;
-      input[index++] = table[top[left]! + top[right]! + bottom[left++]! + bottom[right++]!]!;
-      input[index++] = table[top[left]! + top[right]! + bottom[left++]! + bottom[right++]!]!;
-      input[index++] = table[top[left]! + top[right]! + bottom[left]! + bottom[right]!]!;
+  const { inputSide: side, mean, deviation } = MODEL_SPECS[name];
+  const { angle = 0, isMirrored = false } = view;
+  // A plain array returns its numbers without the allocation that a Float32Array read causes.
+  const normalized = Array.from({ length: 256 }, (_, byte) => (byte - mean) / deviation);
+
+  const columnStep = ((isMirrored ? -view.width : view.width) / side) * FIXED_POINT_ONE;
+  const rowStep = (view.height / side) * FIXED_POINT_ONE;
+  const columnStepX = Math.round(columnStep * Math.cos(angle)) | 0;
+  const columnStepY = Math.round(columnStep * Math.sin(angle)) | 0;
+  const rowStepX = -rowStep * Math.sin(angle);
+  const rowStepY = rowStep * Math.cos(angle);
+  const halfSide = (side - 1) / 2;
+  const originX =
+    (view.left + view.width / 2) * FIXED_POINT_ONE - halfSide * (columnStepX + rowStepX);
+  const originY =
+    (view.top + view.height / 2) * FIXED_POINT_ONE - halfSide * (columnStepY + rowStepY);
+
+  for (let row = 0; row < side; row++) {
+    let fixedX = (originX + row * rowStepX) | 0;
+    let fixedY = (originY + row * rowStepY) | 0;
+    const rowEnd = (row + 1) * side * 3;
+    for (let index = row * side * 3; index < rowEnd; index += 3) {
+      const x = fixedX >> 16;
+      const y = fixedY >> 16;
+      fixedX += columnStepX;
+      fixedY += columnStepY;
+      if (x < 0 || x >= width || y < 0 || y >= height) continue;
+      const offset = (y * width + x) * 3;
+      input[index] = normalized[pixels[offset]!]!;
+      input[index + 1] = normalized[pixels[offset + 1]!]!;
+      input[index + 2] = normalized[pixels[offset + 2]!]!;
     }
   }
 }

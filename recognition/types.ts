@@ -26,7 +26,10 @@ export type ScoredItem = { vocabKey: string; score: number };
 
 export type FrameAnalysis = {
   status: 'analyzed';
-  /** At most three VocabItems with a score of at least 0.6, highest score first. */
+  /**
+   * At most three VocabItems with a score of at least 0.6, highest score first, except that a
+   * general word (`clothes`, `furniture`, `fruit`) follows every specific one.
+   */
   items: ScoredItem[];
   /** For a color request: the dominant color's vocabulary key, or null below 25% coverage. */
   colorKey: string | null;
