@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useDatabase } from '@/contexts/database-context';
 import type { History } from '@/services/storage/records';
 
-export type FullHistoryState =
+type FullHistoryState =
   | { status: 'loading' }
   | { status: 'failed'; retry(): void }
   | { status: 'loaded'; history: History };

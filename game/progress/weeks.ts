@@ -3,7 +3,7 @@ import { addDays, addWeeks, startOfWeek } from 'date-fns';
 export const DAYS_PER_WEEK = 7;
 
 /** ISO timestamps in UTC, which sort as strings, so that no record needs a `Date`. */
-export type Interval = { start: string; exclusiveEnd: string };
+type Interval = { start: string; exclusiveEnd: string };
 
 /** Monday 00:00 in local time. */
 export function getWeekStart(date: Date): Date {

@@ -7,7 +7,7 @@ import { openDatabase } from '@/services/storage/database';
 import type { Find } from '@/services/storage/records';
 import type { Database } from '@/services/storage/types';
 
-export const LAUNCH_TIME = new Date('2026-06-10T10:00:00.000Z');
+const LAUNCH_TIME = new Date('2026-06-10T10:00:00.000Z');
 export const MIA = createSampleProfile();
 export const LEO = createSampleProfile({ id: '00000000-0000-4000-8000-00000000000b', name: 'Leo' });
 
