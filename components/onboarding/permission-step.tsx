@@ -46,6 +46,7 @@ export function PermissionStep({
     <WindowShell
       title={t(`onboarding.${permission}.title`)}
       onBack={onBack}
+      contentStyle={styles.content}
       testID={`onboarding-${permission}`}
       footer={
         <>
@@ -88,7 +89,7 @@ export function PermissionStep({
         text={t(`onboarding.${permission}.local`)}
       />
       <FactRow picture="ui/shield" tone="mint" text={t(`onboarding.${permission}.privacy`)} />
-      <AppText variant="caption" align="center" style={styles.footnote}>
+      <AppText variant="caption" align="center">
         {t(`onboarding.${permission}.next`)}
       </AppText>
     </WindowShell>
@@ -96,6 +97,7 @@ export function PermissionStep({
 }
 
 const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
   frame: {
     overflow: 'hidden',
     borderWidth: THEME.border.thick,
@@ -111,5 +113,4 @@ const styles = StyleSheet.create({
   pictureCard: { transform: [{ rotate: '6deg' }] },
   picture: { margin: THEME.space.md },
   heading: { marginHorizontal: THEME.space.xxl, marginVertical: THEME.space.xs },
-  footnote: { marginTop: 'auto' },
 });
