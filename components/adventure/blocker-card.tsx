@@ -13,7 +13,7 @@ type Props = { controller: RoundController; blocker: Blocker; onOpenSettings(): 
 
 export function BlockerCard({ controller, blocker, onOpenSettings }: Props): ReactElement {
   const t = useChildTranslation(controller.state.language);
-  const { isCompact } = useAdventureLayout();
+  const { isCompact, scale } = useAdventureLayout();
   const isDenied = blocker === 'cameraDenied';
   const isModelFailure = blocker === 'modelFailed';
 
@@ -31,14 +31,22 @@ export function BlockerCard({ controller, blocker, onOpenSettings }: Props): Rea
         />
       }
     >
-      <Picture name={isModelFailure ? 'ui/hourglass' : 'ui/camera'} size={isCompact ? 64 : 104} />
-      <AppText variant="childTitle" size={isCompact ? 21 : 26} role="heading" align="center">
+      <Picture
+        name={isModelFailure ? 'ui/hourglass' : 'ui/camera'}
+        size={isCompact ? 64 : 104 * scale}
+      />
+      <AppText
+        variant="childTitle"
+        size={isCompact ? 21 : 26 * scale}
+        role="heading"
+        align="center"
+      >
         {t(`adventure.${blocker}.title`)}
       </AppText>
       <AppText
         variant="childLabel"
         weight="medium"
-        size={isCompact ? 15 : 17}
+        size={isCompact ? 15 : 17 * scale}
         color={THEME.color.mutedText}
         align="center"
       >

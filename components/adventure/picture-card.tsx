@@ -9,6 +9,8 @@ import { Landscape } from '@/components/ui/landscape';
 import { RaisedSurface } from '@/components/ui/raised-surface';
 import { THEME } from '@/constants/theme';
 
+const MAX_WIDTH_DP = 460;
+
 type Props = {
   pose: KikoPose;
   isSpeaking: boolean;
@@ -32,7 +34,7 @@ export function PictureCard({ pose, isSpeaking, action, testID, children }: Prop
             isSpeaking={isSpeaking}
             style={styles.kiko}
           />
-          <PopIn style={styles.bounded}>
+          <PopIn style={[styles.bounded, { maxWidth: MAX_WIDTH_DP * scale }]}>
             <RaisedSurface
               radius={THEME.radius.action}
               contentStyle={{ gap: gap * 0.75, padding: gap + 6 }}
@@ -50,5 +52,5 @@ export function PictureCard({ pose, isSpeaking, action, testID, children }: Prop
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   kiko: { marginBottom: -THEME.space.md, zIndex: 1 },
-  bounded: { width: '100%', maxWidth: 460, alignSelf: 'center' },
+  bounded: { width: '100%', maxWidth: MAX_WIDTH_DP, alignSelf: 'center' },
 });

@@ -20,7 +20,7 @@ type Props = { controller: RoundController };
 export function SafetyCard({ controller }: Props): ReactElement {
   const { state, dispatch, isSpeaking } = controller;
   const t = useChildTranslation(state.language);
-  const { isCompact } = useAdventureLayout();
+  const { isCompact, scale } = useAdventureLayout();
 
   return (
     <PictureCard
@@ -40,9 +40,9 @@ export function SafetyCard({ controller }: Props): ReactElement {
       {RULES.map(({ picture, textKey, tone }) => (
         <View key={textKey} style={styles.rule}>
           <View style={[styles.badge, { backgroundColor: THEME.tone[tone].face }]}>
-            <Picture name={picture} size={isCompact ? 56 : 72} />
+            <Picture name={picture} size={isCompact ? 56 : 72 * scale} />
           </View>
-          <AppText variant="childBody" size={isCompact ? 20 : 24} style={styles.text}>
+          <AppText variant="childBody" size={isCompact ? 20 : 24 * scale} style={styles.text}>
             {t(textKey)}
           </AppText>
         </View>

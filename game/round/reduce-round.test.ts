@@ -46,6 +46,17 @@ function getSpokenText(state) {
 }
 
 describe('script', () => {
+  test("introduces a mystery with the clue of the child's level", () => {
+    const round = createTestRound({ mode: 'mystery', profile: { speechLevel: 'phrases' } });
+
+    const { lines } = createRoundState(round, false).cue.utterance;
+
+    expect(lines.map(({ id }) => id)).toEqual([
+      'shared.mysteryIntro',
+      `clue.${round.tasks[0].target}.phrases`,
+    ]);
+  });
+
   test.each([
     ['firstWords', "That's a ball! Your turn. Ball!"],
     ['phrases', "That's a ball! Your turn. Roll the ball!"],

@@ -13,7 +13,7 @@ export type Feedback =
 export function getRequestLineId(task: Task, level: SpeechLevel): LineId {
   if (task.type === 'count') return `count.${task.target}.${task.count ?? 1}.prompt`;
   if (task.type === 'letter') return `letter.${task.target}.prompt`;
-  if (task.type === 'clue') return `clue.${task.target}.${level}`;
+  if (task.clueAudio) return task.clueAudio[task.language];
   if (task.target === ANY_CATEGORY) return `explore.prompt.${level}`;
   return `word.${task.target}.prompt.${level}`;
 }

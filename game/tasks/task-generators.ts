@@ -1,7 +1,13 @@
-import { range, times } from 'remeda';
+import { fromKeys, range, times } from 'remeda';
 
 import { MYSTERIES, STORIES } from '@/content/adventures';
-import type { Category, Language, SpeechLevel, StoryKey } from '@/content/enums';
+import {
+  LANGUAGES,
+  type Category,
+  type Language,
+  type SpeechLevel,
+  type StoryKey,
+} from '@/content/enums';
 import {
   getVocabItem,
   isRequestableByName,
@@ -96,6 +102,7 @@ function generateClueTasks(context: ChoiceContext): Task[] {
     ...createNamedTask(key, context.language),
     type: 'clue',
     mode: 'mystery',
+    clueAudio: fromKeys(LANGUAGES, () => `clue.${key}.${context.profile.speechLevel}` as const),
   }));
 }
 

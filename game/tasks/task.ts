@@ -1,4 +1,5 @@
 import type { Category, Language, Mode } from '@/content/enums';
+import type { LineId } from '@/content/lines';
 import { getVocabItem, VOCABULARY, type VocabItem } from '@/content/vocabulary';
 import type { RecognitionRequest } from '@/recognition/types';
 
@@ -16,6 +17,8 @@ export type Task = {
   /** A category for `findCategory`, a letter for `letter`, otherwise a vocabulary key. */
   target: string;
   count: number | null;
+  /** For a clue: the line that names its clip, at the child's speech level. */
+  clueAudio: Record<Language, LineId> | null;
   /** The mode that generated the task, also inside Shuffle. */
   mode: TaskMode;
   language: Language;
@@ -30,7 +33,14 @@ export type Task = {
 export function createTask(
   fields: Pick<Task, 'type' | 'target' | 'mode' | 'language'> & Partial<Task>,
 ): Task {
-  return { count: null, hintKey: fields.target, isSuggested: false, needsAdult: false, ...fields };
+  return {
+    count: null,
+    clueAudio: null,
+    hintKey: fields.target,
+    isSuggested: false,
+    needsAdult: false,
+    ...fields,
+  };
 }
 
 /** An open task has several valid answers. */

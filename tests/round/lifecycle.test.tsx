@@ -35,8 +35,22 @@ async function reachListening() {
 /** `resumedControl` shows after the return; `findCount` is the number of Finds stored by then. */
 const STATES = [
   {
+    name: 'loading',
+    async reachState() {
+      const standIns = await openMode('explore', { billing: { latencyMs: 2000 } });
+      await waitForControl('adventure-loading');
+      return standIns;
+    },
+    resumedControl: 'safety-card',
+    findCount: 0,
+  },
+  {
     name: 'safety',
-    reachState: () => openMode('explore'),
+    async reachState() {
+      const standIns = await openMode('explore');
+      await waitForControl('safety-card');
+      return standIns;
+    },
     resumedControl: 'safety-card',
     findCount: 0,
   },
@@ -206,6 +220,7 @@ describe('a permission changed in system settings', () => {
 
   test('starts the round when the camera was granted', async () => {
     const standIns = await openMode('colors', { camera: { permission: 'denied' } });
+    await waitForControl('blocker-cameraDenied');
 
     await changePermission(standIns, standIns.camera, 'granted');
     await pressControl('continue-button');
