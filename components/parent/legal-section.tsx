@@ -24,7 +24,14 @@ export function LegalSection({ heading, body, picture, credits = [] }: Props): R
       {credits.map(({ work, author, license }) => (
         <View key={work} accessible style={styles.credit}>
           <AppText weight="semiBold">{work}</AppText>
-          <AppText variant="caption">{`${author} · ${license}`}</AppText>
+          <View style={styles.attribution}>
+            <AppText variant="caption" style={styles.author}>
+              {author}
+            </AppText>
+            <AppText variant="caption" weight="semiBold">
+              {license}
+            </AppText>
+          </View>
         </View>
       ))}
     </Card>
@@ -36,6 +43,13 @@ const styles = StyleSheet.create({
   headingRow: { flexDirection: 'row', alignItems: 'center', gap: THEME.space.md },
   heading: { flex: 1 },
   body: { lineHeight: 23 },
+  attribution: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: THEME.space.md,
+  },
+  author: { flexShrink: 1 },
   credit: {
     paddingTop: THEME.space.sm,
     borderTopWidth: THEME.border.thin,

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { addDays, subDays } from 'date-fns';
 import type { Page } from 'playwright-core';
 
 import { NO_ENTITLEMENT, YEARLY_ENTITLEMENT, type FakeBillingSwitches } from '@/dev/fakeBilling';
@@ -115,7 +115,9 @@ const SETTINGS_SCENARIOS: Scenario[] = [
     name: 'parent-settings-subscription',
     options: {
       data,
-      billing: { entitlement: { ...YEARLY_ENTITLEMENT, expiresAt: '2099-05-17T12:00:00.000Z' } },
+      billing: {
+        entitlement: { ...YEARLY_ENTITLEMENT, expiresAt: addDays(new Date(), 200).toISOString() },
+      },
     },
     async reachState(page) {
       await openSettings(page);

@@ -146,7 +146,7 @@ describe('closing', () => {
     expect(screen.getByTestId('settings-sound', INCLUDE_HIDDEN)).toBeChecked();
   });
 
-  test('closes when a round opens on top of the parent area', async () => {
+  test('closes when a round starts from the Dashboard', async () => {
     await renderHome({ data: { profiles: [createSampleProfile({ focusWordKeys: ['ball'] })] } });
     await openParentTab('dashboard');
     await pressControl('dashboard-practise');

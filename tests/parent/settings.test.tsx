@@ -188,7 +188,7 @@ describe('Erase all data', () => {
 test.each([
   ['privacy', /No picture is saved or sent/],
   ['terms', /does not assess, diagnose or treat/],
-  ['credits', /Marchman \(2017\) · CC BY 4\.0/],
+  ['credits', /^CC BY 4\.0$/],
 ])('opens the bundled %s screen', async (document, text) => {
   await openSettings();
   await pressControl(`settings-${document}`);
