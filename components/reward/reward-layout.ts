@@ -7,7 +7,7 @@ const MAX_STICKER_WIDTH_DP = 210;
 const MAX_GRID_HEIGHT_RATIO = 0.39;
 const MAX_SINGLE_ROW_HEIGHT_RATIO = 0.28;
 
-export type StickerGridLayout = { columnCount: number; stickerWidth: number };
+type StickerGridLayout = { columnCount: number; stickerWidth: number };
 
 /** One row in landscape or for up to two stickers, and otherwise two. Sizes are in dp. */
 export function getStickerGridLayout(

@@ -9,7 +9,7 @@ export type Size = { width: number; height: number };
 export const STAGE: Size = { width: 320, height: 250 };
 
 /** A square in scene units, positioned by the middle of its bottom edge. */
-export type Spot = { x: number; y: number; size: number };
+type Spot = { x: number; y: number; size: number };
 
 /** Each layer renders SVG elements in scene units. They are listed back to front. */
 export type SceneDefinition = {
@@ -24,7 +24,7 @@ export type SceneDefinition = {
 };
 
 /** `scale` is dp per scene unit; `left` and `top` are the stage's offset in the box, in dp. */
-export type StageLayout = { scale: number; left: number; top: number };
+type StageLayout = { scale: number; left: number; top: number };
 
 /** Centers the stage in `box` at the largest scale that shows all of it. */
 export function fitStage(box: Size): StageLayout {

@@ -7,6 +7,8 @@ const TRANSPARENT = { r: 0, g: 0, b: 0, alpha: 0 };
 
 /** Android masks an adaptive icon to a circle of 61% of its side. */
 const ADAPTIVE_KIKO_SIZE_PX = 580;
+/** Android 12 and later mask the splash icon to a circle too. */
+const SPLASH_KIKO_SIZE_PX = 800;
 const ICON_KIKO_SIZE_PX = 900;
 
 function createTransparentCanvas(): Sharp {
@@ -31,6 +33,6 @@ export async function writeAppIcons(): Promise<void> {
   const adaptiveIcon = await drawKiko(createTransparentCanvas(), ADAPTIVE_KIKO_SIZE_PX);
   await sharp(adaptiveIcon).toFile('assets/adaptive-icon.png');
 
-  const splashIcon = await drawKiko(createTransparentCanvas(), ICON_KIKO_SIZE_PX);
+  const splashIcon = await drawKiko(createTransparentCanvas(), SPLASH_KIKO_SIZE_PX);
   await sharp(splashIcon).toFile('assets/splash-icon.png');
 }
