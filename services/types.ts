@@ -94,6 +94,7 @@ export type System = {
   getLocale(): DeviceLocale;
   /** Returns the function that unsubscribes. */
   subscribeToLifecycle(listener: (state: LifecycleState) => void): () => void;
+  /** Never rejects. */
   openSettings(): Promise<void>;
   setKeepAwake(isEnabled: boolean): void;
   triggerHaptic(kind: 'tap' | 'success'): void;
