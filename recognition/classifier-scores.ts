@@ -14,8 +14,8 @@ const UNMAPPED_PRIOR = 0.5;
 /** Missing a hazard costs more than missing a toy. */
 const HAZARD_PRIOR = 3;
 /** The classifier gives these labels to bare walls and floors. */
-const SURFACE_LABELS = ['envelope', 'shower curtain', 'tray', 'velvet', 'window screen'];
-const SURFACE_PRIOR = 0.15;
+const SURFACE_LABELS = ['envelope', 'shower curtain', 'tray', 'window screen'];
+const SURFACE_PRIOR = 0.2;
 
 /** While its words have less evidence than this, a shared label mostly counts for none of them. */
 const MIN_SHARED_EVIDENCE = 0.01;

@@ -1,7 +1,7 @@
 import type { Frame } from '@/recognition/types';
 
-/** A `soft` frame is worth analyzing, but its blur explains a result with nothing in it. */
-export type FrameQuality = 'sharp' | 'soft' | 'blurry' | 'tooDark';
+/** A frame with a mild problem is worth analyzing, but the problem explains an empty result. */
+type QualityProblem = { status: 'tooDark' | 'blurry'; isSevere: boolean };
 
 /** In pixels. */
 const SAMPLE_STEP = 8;
@@ -9,7 +9,7 @@ const DETAIL_RADIUS = 2;
 const CONTRAST_RADIUS = 6;
 
 /** Brightness is a pixel's largest channel, so that a deep blue or red does not count as dark. */
-const MAX_DARK_BRIGHTNESS = 56;
+const BRIGHTNESS_LIMITS = { severe: 43, mild: 60 };
 /** A black object in a lit room lowers the mean brightness but leaves some of the frame lit. */
 const MIN_LIT_BRIGHTNESS = 140;
 const MIN_LIT_FRACTION = 0.1;
@@ -19,8 +19,7 @@ const MIN_GLARE_BRIGHTNESS = 253;
 /** Below this mean squared gradient, the frame is a plain surface and has no edge to blur. */
 const MIN_CONTRAST = 100;
 /** Sharpness is the mean squared Laplacian divided by the mean squared gradient. */
-const MAX_BLURRY_SHARPNESS = 0.035;
-const MAX_SOFT_SHARPNESS = 0.13;
+const SHARPNESS_LIMITS = { severe: 0.025, mild: 0.13 };
 
 type FrameStatistics = {
   brightness: number;
@@ -67,11 +66,16 @@ function measureFrame({ width, height, pixels }: Frame): FrameStatistics {
   };
 }
 
-export function assessQuality(frame: Frame): FrameQuality {
+export function findQualityProblem(frame: Frame): QualityProblem | null {
   const { brightness, litFraction, detail, contrast } = measureFrame(frame);
-  if (brightness < MAX_DARK_BRIGHTNESS && litFraction < MIN_LIT_FRACTION) return 'tooDark';
-  if (contrast < MIN_CONTRAST) return brightness >= MIN_GLARE_BRIGHTNESS ? 'blurry' : 'sharp';
+  if (brightness < BRIGHTNESS_LIMITS.mild && litFraction < MIN_LIT_FRACTION) {
+    return { status: 'tooDark', isSevere: brightness < BRIGHTNESS_LIMITS.severe };
+  }
+  if (brightness >= MIN_GLARE_BRIGHTNESS)
+    return { status: 'blurry', isSevere: contrast < MIN_CONTRAST };
   const sharpness = detail / contrast;
-  if (sharpness < MAX_BLURRY_SHARPNESS) return 'blurry';
-  return sharpness < MAX_SOFT_SHARPNESS ? 'soft' : 'sharp';
+  if (contrast >= MIN_CONTRAST && sharpness < SHARPNESS_LIMITS.mild) {
+    return { status: 'blurry', isSevere: sharpness < SHARPNESS_LIMITS.severe };
+  }
+  return null;
 }

@@ -18,7 +18,8 @@ const FIRST_VIEW_COVERAGE = 0.7;
 const SECOND_VIEW_COVERAGE = 0.9;
 
 /** Outside this range of first-view scores, more model runs rarely change the result. */
-const UNCERTAIN_SCORE_RANGE = { min: 0.3, max: 0.75 };
+const MIN_UNCERTAIN_SCORE = 0.3;
+const MIN_CERTAIN_SCORE = 0.75;
 
 /** How far the classifier's best other word discounts a detection. */
 const RIVAL_WEIGHT = 0.5;
@@ -37,9 +38,11 @@ function isSpecific({ vocabKey }: ScoredItem): boolean {
 
 function isUncertain(scores: WordScores): boolean {
   const words = rankWords(scores);
+  const specificScore = words.find(isSpecific)?.score ?? 0;
+  if (specificScore >= MIN_UNCERTAIN_SCORE) return specificScore < MIN_CERTAIN_SCORE;
+  // No specific word is within reach, but a general word may be.
   const bestScore = words[0]?.score ?? 0;
-  const bestSpecificScore = words.find(isSpecific)?.score ?? 0;
-  return bestScore >= UNCERTAIN_SCORE_RANGE.min && bestSpecificScore < UNCERTAIN_SCORE_RANGE.max;
+  return bestScore >= MIN_UNCERTAIN_SCORE && bestScore < MIN_ITEM_SCORE;
 }
 
 /** Averages two views, but a hazard keeps its higher score: one view of it is enough. */

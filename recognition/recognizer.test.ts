@@ -157,6 +157,25 @@ describe('bad frames', () => {
   });
 });
 
+describe('a dim frame', () => {
+  const dimFrame = createUniformFrame(222, 480, 50);
+
+  test('keeps a recognized item', async () => {
+    const result = await createRecognizer(createRuntime({ banana: 1 })).recognizeFrame(
+      dimFrame,
+      EXPLORE,
+    );
+
+    expect(result).toMatchObject({ items: [{ vocabKey: 'banana' }] });
+  });
+
+  test('is too dark when nothing is recognized', async () => {
+    const result = await createRecognizer(createRuntime({})).recognizeFrame(dimFrame, EXPLORE);
+
+    expect(result).toEqual({ status: 'tooDark' });
+  });
+});
+
 describe('bad model output', () => {
   test.each([
     ['NaN', [createProbabilities({ banana: 1, tench: NaN })], 'NaN or Infinity'],

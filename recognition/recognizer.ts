@@ -2,7 +2,7 @@ import { findBodyRegion } from '@/recognition/body';
 import { findDominantColor } from '@/recognition/color';
 import { countInstances } from '@/recognition/counting';
 import { assertValidFrame } from '@/recognition/frame';
-import { assessQuality } from '@/recognition/frame-quality';
+import { findQualityProblem } from '@/recognition/frame-quality';
 import { createModelRunner } from '@/recognition/model-runner';
 import { nameItems } from '@/recognition/naming';
 import {
@@ -26,8 +26,8 @@ export function createRecognizer(runtime: ModelRuntime): Recognizer {
 
     async recognizeFrame(frame, request) {
       assertValidFrame(frame);
-      const quality = assessQuality(frame);
-      if (quality === 'tooDark' || quality === 'blurry') return { status: quality };
+      const problem = findQualityProblem(frame);
+      if (problem?.isSevere) return { status: problem.status };
 
       const analysis: FrameAnalysis = {
         status: 'analyzed',
@@ -39,7 +39,7 @@ export function createRecognizer(runtime: ModelRuntime): Recognizer {
         bodyRegion:
           request.kind === 'body' ? await findBodyRegion(runModel, frame, request.region) : null,
       };
-      return quality === 'soft' && isEmpty(analysis) ? { status: 'blurry' } : analysis;
+      return problem !== null && isEmpty(analysis) ? { status: problem.status } : analysis;
     },
   };
 }

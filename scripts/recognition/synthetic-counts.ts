@@ -20,15 +20,15 @@ const SCALE_RANGE = [0.75, 1] as const;
 const MAX_PLACEMENT_ATTEMPTS = 200;
 const SHRINK_FACTOR = 0.97;
 
-/** A photo of shoes shows a pair, so it is not a single-object photo. */
-const PAIRED_KEYS = ['shoe'];
+/** Shoes are photographed in pairs and boxes in stacks, so only a stated count of 1 admits them. */
+const GROUPED_KEYS = ['shoe', 'box'];
 
 function isSingleObjectPhoto({ group, label, count }: Photo): boolean {
   const vocabKey = findCountableKey(label);
   if (vocabKey === undefined) return false;
   return group === 'count'
     ? count === 1
-    : NAMING_GROUPS.includes(group) && !PAIRED_KEYS.includes(vocabKey);
+    : NAMING_GROUPS.includes(group) && !GROUPED_KEYS.includes(vocabKey);
 }
 
 function placeSquare(
