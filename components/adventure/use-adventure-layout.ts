@@ -9,7 +9,7 @@ const COMPACT_HEIGHT_DP = 680;
 const REFERENCE_SIZE_DP = { width: 390, height: 780 };
 const SCALE_LIMITS = { min: 1, max: 1.5 };
 
-export type AdventureLayout = {
+type AdventureLayout = {
   width: number;
   height: number;
   /** A short phone, on which cards and gaps shrink. Touch targets keep their size. */

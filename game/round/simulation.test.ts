@@ -63,7 +63,7 @@ function describeTasks(entries) {
   return [...new Set(entries.map(({ name, task }) => `${name}: ${task.target}`))];
 }
 
-test('finds all five tasks with the camera in every mode, language and level', () => {
+test('finishes all five tasks in every mode, language and level', () => {
   const unfinished = ROUNDS.filter(({ state }) => listMatches(state).length !== 5);
 
   expect(ROUNDS).toHaveLength(3360);
@@ -84,6 +84,12 @@ test('requests an unreliable word only with "We found it!" from the start', () =
   );
 
   expect(describeTasks(impossible)).toEqual([]);
+});
+
+test('needs the adult only for story steps while no focus word is set', () => {
+  const assisted = TASKS.filter(({ task }) => task.needsAdult && task.mode !== 'stories');
+
+  expect(describeTasks(assisted)).toEqual([]);
 });
 
 test("keeps every count within the level's cap and the word's maxCount", () => {

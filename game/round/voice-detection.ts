@@ -15,7 +15,7 @@ const THRESHOLD_LIMITS_DB = { min: -50, max: -25 };
 /** A microphone that is still starting delivers digital silence, which is not the room's level. */
 const DIGITAL_SILENCE_DB = -90;
 
-export type VoiceActivity = {
+type VoiceActivity = {
   hasVoice: boolean;
   /** Time since the voice began; 0 without one. */
   voiceDurationMs: number;

@@ -24,7 +24,7 @@ export type ChoiceContext = {
 };
 
 /** A word or a letter. */
-export type Candidate = { key: string; isFocus: boolean; isStarter: boolean };
+type Candidate = { key: string; isFocus: boolean; isStarter: boolean };
 
 /** True if a prompt may name the item to this child. A focus word needs no reliable model. */
 export function canRequestWord(item: VocabItem, profile: ChildProfile): boolean {

@@ -6,7 +6,7 @@ import type { History, Session } from '@/services/storage/records';
 const SKIP_LIMIT = 2;
 const SKIP_COOLDOWN_DAYS = 14;
 
-export type TargetRecord = {
+type TargetRecord = {
   /** Index of the newest correct Find in the history. Higher is more recent. */
   lastFindIndex: number;
   lastCount: number | null;

@@ -19,6 +19,8 @@ const TAP_INTERVAL_MS = 600;
 /** Holds a phase that ends with Kiko's utterance. */
 const LONG_LINE_DURATION_MS = 15_000;
 
+const STICKER_LANDING_MS = 1000;
+
 type Setup = Omit<Scenario, 'name' | 'options'> & {
   mode?: Mode;
   /** Every other word is excluded, so that the mode requests this one. */
@@ -209,6 +211,7 @@ const SETUPS: Record<string, Setup> = {
       await startSayBack(page, { itemKey: 'teddy' });
       await holdUtterances(page);
       await pressControl(page, 'said-button');
+      await page.waitForTimeout(STICKER_LANDING_MS);
     },
   },
   leave: { reachState: (page) => pressControl(page, 'leave-button') },

@@ -56,7 +56,7 @@ function chooseEvent(state: RoundState, saysWords: boolean): RoundEvent {
   if (state.cue) return { type: 'cueEnded', cue: state.cue };
   switch (state.phase) {
     case 'searching':
-      return { type: 'captureRequested' };
+      return { type: getCurrentTask(state).needsAdult ? 'adultConfirmed' : 'captureRequested' };
     case 'recognizing':
       return { type: 'frameRecognized', result: createAnswer(getCurrentTask(state)) };
     case 'counting':
@@ -66,7 +66,10 @@ function chooseEvent(state: RoundState, saysWords: boolean): RoundEvent {
   }
 }
 
-/** Plays as a child who finds each hint with the camera alone. Returns every line that Kiko spoke. */
+/**
+ * Plays as a child who points the camera at each hint; the adult confirms only a task that needs
+ * it from the start. Returns every line that Kiko spoke.
+ */
 export function playRound(initialState: RoundState, saysWords = true) {
   const spokenLines = [];
   let state = initialState;
