@@ -18,7 +18,7 @@ const SURFACE_LABELS = ['envelope', 'shower curtain', 'tray', 'window screen'];
 const SURFACE_PRIOR = 0.2;
 
 /** While its words have less evidence than this, a shared label mostly counts for none of them. */
-const MIN_SHARED_EVIDENCE = 0.01;
+const MIN_SHARED_EVIDENCE = 0.005;
 
 function getPrior(label: string, items: VocabItem[]): number {
   if (items.length === 0) return UNMAPPED_PRIOR;

@@ -1,4 +1,4 @@
-import { range } from 'remeda';
+import { range, sortBy } from 'remeda';
 
 import { type Detection, detectObjects } from '@/recognition/detector';
 import { getArea, getCentralRegion, getIntersectionArea, type Region } from '@/recognition/frame';
@@ -6,17 +6,24 @@ import { DETECTOR_KEYS } from '@/recognition/labels';
 import type { ModelRunner } from '@/recognition/model-runner';
 import type { Frame } from '@/recognition/types';
 
-const MIN_INSTANCE_SCORE = 0.4;
+/** Faint detections count only beside a clear one; alone, they are usually other objects. */
+const MIN_BEST_SCORE = 0.42;
 
-/** The detector misses small instances in the whole frame, so it also runs on square tiles. */
-const TILE_SIDE_FRACTION = 0.5;
-const MIN_TILE_OVERLAP = 0.4;
+/**
+ * The detector misses small instances in the whole frame, so it also runs on square tiles, and on
+ * finer ones once it has found a small instance. These are fractions of the frame's long side.
+ */
+const COARSE_TILE_FRACTION = 0.5;
+const FINE_TILE_FRACTION = 0.3;
+const SMALL_INSTANCE_FRACTION = 0.125;
+
+const MIN_TILE_OVERLAP = 0.35;
 
 /** A box this close to a tile's inner edge, as a fraction of the tile, is a cut-off instance. */
-const EDGE_MARGIN = 0.02;
+const EDGE_MARGIN = 0.03;
 
 /** Two boxes are one instance if they share this fraction of the smaller box. */
-const MIN_DUPLICATE_OVERLAP = 0.6;
+const MIN_DUPLICATE_OVERLAP = 0.4;
 
 function getTileStarts(frameSide: number, tileSide: number): number[] {
   const gapCount = Math.ceil((frameSide - tileSide) / (tileSide * (1 - MIN_TILE_OVERLAP)));
@@ -24,8 +31,8 @@ function getTileStarts(frameSide: number, tileSide: number): number[] {
   return range(0, gapCount + 1).map((index) => (index * (frameSide - tileSide)) / gapCount);
 }
 
-function getTiles({ width, height }: Frame): Region[] {
-  const side = Math.min(width, height, Math.max(width, height) * TILE_SIDE_FRACTION);
+function getTiles({ width, height }: Frame, sideFraction: number): Region[] {
+  const side = Math.min(width, height, Math.max(width, height) * sideFraction);
   return getTileStarts(height, side).flatMap((top) =>
     getTileStarts(width, side).map((left) => ({ left, top, width: side, height: side })),
   );
@@ -48,6 +55,14 @@ function isDuplicate(first: Region, second: Region): boolean {
   return getIntersectionArea(first, second) > MIN_DUPLICATE_OVERLAP * smallerArea;
 }
 
+function suppressDuplicates(detections: Detection[]): Detection[] {
+  const instances: Detection[] = [];
+  for (const detection of sortBy(detections, ({ score }) => -score)) {
+    if (!instances.some(({ box }) => isDuplicate(box, detection.box))) instances.push(detection);
+  }
+  return instances;
+}
+
 export async function countInstances(
   runModel: ModelRunner,
   frame: Frame,
@@ -56,19 +71,20 @@ export async function countInstances(
   if (!DETECTOR_KEYS.includes(vocabKey)) {
     throw new Error(`The detector has no class for vocabKey "${vocabKey}".`);
   }
-  const candidates: Detection[] = [];
-  for (const tile of [getCentralRegion(frame, 1), ...getTiles(frame)]) {
-    const detections = await detectObjects(runModel, frame, tile, [vocabKey]);
-    candidates.push(
-      ...detections.filter(
-        ({ score, box }) => score >= MIN_INSTANCE_SCORE && !isCutOff(box, tile, frame),
-      ),
-    );
+  let instances: Detection[] = [];
+  async function addInstances(tiles: Region[]): Promise<void> {
+    const candidates = [...instances];
+    for (const tile of tiles) {
+      const detections = await detectObjects(runModel, frame, tile, [vocabKey]);
+      candidates.push(...detections.filter(({ box }) => !isCutOff(box, tile, frame)));
+    }
+    instances = suppressDuplicates(candidates);
   }
 
-  const instances: Region[] = [];
-  for (const { box } of candidates.sort((first, second) => second.score - first.score)) {
-    if (!instances.some((instance) => isDuplicate(instance, box))) instances.push(box);
+  await addInstances([getCentralRegion(frame, 1), ...getTiles(frame, COARSE_TILE_FRACTION)]);
+  const smallArea = (Math.max(frame.width, frame.height) * SMALL_INSTANCE_FRACTION) ** 2;
+  if (instances.some(({ box }) => getArea(box) < smallArea)) {
+    await addInstances(getTiles(frame, FINE_TILE_FRACTION));
   }
-  return instances.length;
+  return instances.some(({ score }) => score >= MIN_BEST_SCORE) ? instances.length : 0;
 }

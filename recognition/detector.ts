@@ -9,7 +9,8 @@ export type Detection = { vocabKey: string; score: number; box: Region };
 export const BOX_CENTER_SCALE = 10;
 export const BOX_SIZE_SCALE = 5;
 
-const MIN_SCORE = 0.25;
+/** Low enough for the faintest instance that is worth counting. */
+const MIN_SCORE = 0.28;
 const MIN_LOGIT = Math.log(MIN_SCORE / (1 - MIN_SCORE));
 
 export function applySigmoid(logit: number): number {

@@ -3,8 +3,10 @@ import { type Frame, FRAME_LONG_SIDE } from '@/recognition/types';
 /** A rectangle in frame pixels. It may extend beyond the frame. */
 export type Region = { left: number; top: number; width: number; height: number };
 
+export type ChannelGains = [red: number, green: number, blue: number];
+
 /** What a model sees: a region, rotated clockwise about its center by `angle` in radians. */
-export type View = Region & { angle?: number; isMirrored?: boolean };
+export type View = Region & { angle?: number; isMirrored?: boolean; gains?: ChannelGains };
 
 const MIN_FRAME_SIDE = 32;
 

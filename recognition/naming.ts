@@ -4,6 +4,7 @@ import { getVocabItem } from '@/content/vocabulary';
 import { scoreClassifierOutput, type WordScores } from '@/recognition/classifier-scores';
 import { detectObjects } from '@/recognition/detector';
 import { scoreDetections } from '@/recognition/detector-scores';
+import { estimateGains } from '@/recognition/exposure';
 import { getCentralRegion, type View } from '@/recognition/frame';
 import { DETECTOR_KEYS, getGeneralKey } from '@/recognition/labels';
 import type { ModelRunner } from '@/recognition/model-runner';
@@ -82,9 +83,10 @@ function selectItems(scores: WordScores): ScoredItem[] {
 /** A clear frame costs one classifier run; an uncertain one adds a second view and the detector. */
 export async function nameItems(runModel: ModelRunner, frame: Frame): Promise<ScoredItem[]> {
   const angle = estimateTilt(frame);
+  const gains = estimateGains(frame);
   const getView = (coverage: number): View => ({ ...getCentralRegion(frame, coverage), angle });
   const classifyView = async (view: View): Promise<WordScores> =>
-    scoreClassifierOutput((await runModel('classifier', frame, view)).scores);
+    scoreClassifierOutput((await runModel('classifier', frame, { ...view, gains })).scores);
 
   const firstScores = await classifyView(getView(FIRST_VIEW_COVERAGE));
   if (!isUncertain(firstScores)) return selectItems(firstScores);

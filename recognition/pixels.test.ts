@@ -1,4 +1,5 @@
 import { findDominantColor } from '@/recognition/color';
+import { estimateGains } from '@/recognition/exposure';
 import { getCentralRegion, type View } from '@/recognition/frame';
 import { findQualityProblem } from '@/recognition/frame-quality';
 import { resampleView } from '@/recognition/resample';
@@ -84,6 +85,20 @@ describe('estimateTilt', () => {
 
   test('takes a diagonal for a subject, not for a tilt', () => {
     expect(measureStripeTilt(40)).toBe(0);
+  });
+});
+
+describe('estimateGains', () => {
+  test('leaves a well-lit frame unchanged', () => {
+    expect(estimateGains(drawFrame((_, y) => (y < 50 ? [250, 250, 250] : RED)))).toEqual([1, 1, 1]);
+  });
+
+  test('raises blue the most in warm light', () => {
+    expect(estimateGains(drawFrame(() => [235, 235, 188]))).toEqual([1, 1, 1.25]);
+  });
+
+  test('does not turn a red frame gray', () => {
+    expect(estimateGains(drawFrame(() => RED))).toEqual([1, 1.4, 1.4]);
   });
 });
 

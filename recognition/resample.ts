@@ -13,9 +13,12 @@ const FIXED_POINT_ONE = 1 << 16;
 export function resampleView(frame: Frame, view: View, name: ModelName, input: Float32Array): void {
   const { width, height, pixels } = frame;
   const { inputSide: side, mean, deviation } = MODEL_SPECS[name];
-  const { angle = 0, isMirrored = false } = view;
-  // A plain array returns its numbers without the allocation that a Float32Array read causes.
-  const normalized = Array.from({ length: 256 }, (_, byte) => (byte - mean) / deviation);
+  const { angle = 0, isMirrored = false, gains = [1, 1, 1] } = view;
+  const createLookupTable = (gain: number): number[] =>
+    Array.from({ length: 256 }, (_, byte) => (Math.min(byte * gain, 255) - mean) / deviation);
+  const reds = createLookupTable(gains[0]);
+  const greens = createLookupTable(gains[1]);
+  const blues = createLookupTable(gains[2]);
 
   const columnStep = ((isMirrored ? -view.width : view.width) / side) * FIXED_POINT_ONE;
   const rowStep = (view.height / side) * FIXED_POINT_ONE;
@@ -40,9 +43,9 @@ export function resampleView(frame: Frame, view: View, name: ModelName, input: F
       fixedY += columnStepY;
       if (x < 0 || x >= width || y < 0 || y >= height) continue;
       const offset = (y * width + x) * 3;
-      input[index] = normalized[pixels[offset]!]!;
-      input[index + 1] = normalized[pixels[offset + 1]!]!;
-      input[index + 2] = normalized[pixels[offset + 2]!]!;
+      input[index] = reds[pixels[offset]!]!;
+      input[index + 1] = greens[pixels[offset + 1]!]!;
+      input[index + 2] = blues[pixels[offset + 2]!]!;
     }
   }
 }
