@@ -7,8 +7,8 @@ import { useLifecycle } from '@/hooks/use-lifecycle';
 import type { SoundEffect } from '@/services/types';
 import { getVoice } from '@/services/voice';
 
-export type Speech = {
-  /** Replaces the current utterance. Resolves when it ends, is stopped or fails; at once if muted. */
+type Speech = {
+  /** Replaces the current utterance. Resolves when it ends, is stopped or fails. Silent when muted or in the background. */
   speak(utterance: Utterance): Promise<void>;
   /** Stops only an utterance that this hook instance started. */
   stopSpeaking(): void;
@@ -26,7 +26,7 @@ export function useSpeech(): Speech {
   const speak = useCallback(
     async (utterance: Utterance): Promise<void> => {
       const { settings } = database.getSnapshot();
-      if (!settings.soundOn) return;
+      if (!settings.soundOn || system.getLifecycleState() === 'background') return;
 
       const voice = getVoice(utterance.language, settings, system.getLocale());
       // Every line is also on screen, so play continues after a failed clip.

@@ -92,6 +92,7 @@ export type LifecycleState = 'active' | 'inactive' | 'background';
 
 export type System = {
   getLocale(): DeviceLocale;
+  getLifecycleState(): LifecycleState;
   /** Returns the function that unsubscribes. */
   subscribeToLifecycle(listener: (state: LifecycleState) => void): () => void;
   /** Never rejects. */

@@ -11,14 +11,19 @@ export function createFakeSystem(
   locale: DeviceLocale = { languageCode: 'en', regionCode: 'GB' },
 ): FakeSystem {
   const listeners = new Set<(state: LifecycleState) => void>();
+  let lifecycleState: LifecycleState = 'active';
 
   const system: FakeSystem = {
     openSettingsCount: 0,
     isKeptAwake: false,
     hapticCount: 0,
-    emitLifecycle: (state) => [...listeners].forEach((listener) => listener(state)),
+    emitLifecycle(state) {
+      lifecycleState = state;
+      [...listeners].forEach((listener) => listener(state));
+    },
 
     getLocale: () => locale,
+    getLifecycleState: () => lifecycleState,
     subscribeToLifecycle(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

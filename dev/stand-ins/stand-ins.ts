@@ -4,9 +4,9 @@ import {
   type FakeBilling,
   type FakeBillingSwitches,
 } from '@/dev/fakeBilling';
-import { createMemoryStore } from '@/dev/memory-store';
+import { createMemoryStore, type MemoryStore } from '@/dev/memory-store';
 import { createScriptedVision, type Scene } from '@/dev/scripted-vision';
-import { createStoreEntries } from '@/dev/seed-entries';
+import { createStoreEntries, type SeedData } from '@/dev/seed-entries';
 import {
   createFakeAudioOutput,
   type AudioSwitches,
@@ -32,9 +32,10 @@ type ModelFault = 'load' | 'run' | null;
 /** JSON only, so that a browser test can pass it into the page. */
 export type StandInOptions = {
   /** Stored before launch. Without it the app starts as a fresh install. */
-  data?: Parameters<typeof createStoreEntries>[0];
+  data?: SeedData;
   /** Raw values stored before launch, on top of `data`. */
   entries?: Record<string, string>;
+  storeFaults?: Partial<MemoryStore['faults']>;
   camera?: Partial<CameraSwitches>;
   microphone?: Partial<MicrophoneSwitches>;
   audio?: Partial<AudioSwitches>;
@@ -53,7 +54,7 @@ export type StandIns = Services & {
   audioOutput: FakeAudioOutput;
   microphoneMeter: FakeMicrophoneMeter;
   billing: FakeBilling;
-  keyValueStore: ReturnType<typeof createMemoryStore>;
+  keyValueStore: MemoryStore;
   connectivity: Connectivity & { isOffline: boolean };
   system: FakeSystem;
   /** Sets what the camera points at. */
@@ -91,5 +92,6 @@ export function createStandIns(options: StandInOptions = {}): StandIns {
     getRandom: createSeededRandom(options.seed ?? 1),
     setScene: vision.setScene,
   };
+  Object.assign(standIns.keyValueStore.faults, options.storeFaults);
   return standIns;
 }

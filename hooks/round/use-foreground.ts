@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { useServices } from '@/contexts/services-context';
 import { useLifecycle } from '@/hooks/use-lifecycle';
 
 const ABANDON_TIMEOUT_MS = 10 * 60 * 1000;
@@ -9,18 +10,20 @@ export type ForegroundStatus = 'foreground' | 'away' | 'timedOut';
 
 /** Timers do not run in the background, so a return after more than 10 minutes gives `timedOut`. */
 export function useForeground(): ForegroundStatus {
-  const [status, setStatus] = useState<ForegroundStatus>('foreground');
-  const leftAt = useRef<number | null>(null);
+  const { system } = useServices();
+  // A round can mount in the background, because Home opens it after speaking the mode's name.
+  const [leftAt, setLeftAt] = useState(() =>
+    system.getLifecycleState() === 'active' ? null : Date.now(),
+  );
+  const [hasTimedOut, setHasTimedOut] = useState(false);
 
   useLifecycle((state) => {
-    if (state !== 'active') {
-      leftAt.current ??= Date.now();
-      setStatus('away');
-    } else if (leftAt.current !== null) {
-      setStatus(Date.now() - leftAt.current > ABANDON_TIMEOUT_MS ? 'timedOut' : 'foreground');
-      leftAt.current = null;
-    }
+    const now = Date.now();
+    if (state === 'active' && leftAt !== null && now - leftAt > ABANDON_TIMEOUT_MS)
+      setHasTimedOut(true);
+    setLeftAt((previous) => (state === 'active' ? null : (previous ?? now)));
   });
 
-  return status;
+  if (hasTimedOut) return 'timedOut';
+  return leftAt === null ? 'foreground' : 'away';
 }

@@ -19,6 +19,11 @@ export function createSystem(): System {
       }
     },
 
+    getLifecycleState() {
+      const state = AppState.currentState;
+      return state === 'inactive' || state === 'background' ? state : 'active';
+    },
+
     subscribeToLifecycle(listener) {
       const subscription = AppState.addEventListener('change', (state) => {
         if (state === 'active' || state === 'inactive' || state === 'background') listener(state);

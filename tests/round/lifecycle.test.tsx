@@ -272,3 +272,10 @@ describe('devices in the foreground', () => {
     });
   });
 });
+
+test('a round that opens in the background neither speaks nor starts the camera', async () => {
+  const standIns = await openMode('explore', { audio: { lineDurationMs: 1000 } });
+  await emitLifecycle(standIns, 'background');
+  await advanceTime(6000);
+  expect([getLastLineId(standIns), standIns.camera.activeFacing]).toEqual(['mode.explore', null]);
+});
