@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RootScreenProps } from '@/app/routes';
-import { fitFontSize } from '@/components/reward/fit-font-size';
+import { fitFontSize } from '@/components/ui/fit-font-size';
 import { Book, MAX_BOOK_WIDTH_DP } from '@/components/sticker-book/book';
 import { IconButton } from '@/components/ui/icon-button';
 import { Landscape } from '@/components/ui/landscape';

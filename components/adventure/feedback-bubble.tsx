@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PopIn } from '@/components/adventure/pop-in';
+import { PopIn } from '@/components/ui/pop-in';
 import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
 import { AppText } from '@/components/ui/app-text';
 import { Picture, type PictureName } from '@/components/ui/picture';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PopIn } from '@/components/adventure/pop-in';
+import { PopIn } from '@/components/ui/pop-in';
 import { Picture } from '@/components/ui/picture';
 import { RaisedSurface } from '@/components/ui/raised-surface';
 import { THEME } from '@/constants/theme';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PopIn } from '@/components/adventure/pop-in';
+import { PopIn } from '@/components/ui/pop-in';
 import { RoundColumn } from '@/components/adventure/round-column';
 import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
 import { Kiko, type KikoPose } from '@/components/character/kiko';

@@ -5,7 +5,7 @@ import { AdultActions } from '@/components/adventure/adult-actions';
 import { CountDots } from '@/components/adventure/count-dots';
 import { FeedbackBubble } from '@/components/adventure/feedback-bubble';
 import { HintCard } from '@/components/adventure/hint-card';
-import { PopIn } from '@/components/adventure/pop-in';
+import { PopIn } from '@/components/ui/pop-in';
 import { PromptCard } from '@/components/adventure/prompt-card';
 import { RoundColumn } from '@/components/adventure/round-column';
 import { SearchControls } from '@/components/adventure/search-controls';

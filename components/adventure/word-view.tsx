@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LevelBars } from '@/components/adventure/level-bars';
-import { PopIn } from '@/components/adventure/pop-in';
+import { PopIn } from '@/components/ui/pop-in';
 import { RoundColumn } from '@/components/adventure/round-column';
 import { Sunburst } from '@/components/adventure/sunburst';
 import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';

@@ -3,7 +3,7 @@ import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Kiko } from '@/components/character/kiko';
-import { fitFontSize } from '@/components/reward/fit-font-size';
+import { fitFontSize } from '@/components/ui/fit-font-size';
 import { Confetti } from '@/components/ui/confetti';
 import { Landscape } from '@/components/ui/landscape';
 import { OutlinedTitle } from '@/components/ui/outlined-title';

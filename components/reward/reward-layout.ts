@@ -1,4 +1,4 @@
-import { STICKER_ASPECT_RATIO } from '@/components/reward/sticker-card';
+import { STICKER_ASPECT_RATIO } from '@/components/ui/sticker-card';
 import { THEME } from '@/constants/theme';
 
 export const STICKER_GAP_DP = THEME.space.md;

@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { chunk } from 'remeda';
 
 import type { RewardSticker } from '@/app/routes';
-import { PopIn } from '@/components/adventure/pop-in';
+import { PopIn } from '@/components/ui/pop-in';
 import { getStickerGridLayout, STICKER_GAP_DP } from '@/components/reward/reward-layout';
-import { StickerCard } from '@/components/reward/sticker-card';
+import { StickerCard } from '@/components/ui/sticker-card';
 
 const TILTS_DEGREES = [-3, 2, -2, 2.5, -2];
 const POP_INTERVAL_MS = 90;

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { chunk } from 'remeda';
 
-import { StickerCard } from '@/components/reward/sticker-card';
+import { StickerCard } from '@/components/ui/sticker-card';
 import { PageHeader } from '@/components/sticker-book/page-header';
 import { getShelfItemWidth, Shelf } from '@/components/sticker-book/shelf';
 import { THEME } from '@/constants/theme';

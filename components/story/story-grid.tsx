@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { chunk, clamp } from 'remeda';
 
-import { fitFontSize } from '@/components/reward/fit-font-size';
+import { fitFontSize } from '@/components/ui/fit-font-size';
 import { StoryCard } from '@/components/story/story-card';
 import { THEME } from '@/constants/theme';
 import { type Language, STORY_KEYS, type StoryKey } from '@/content/enums';

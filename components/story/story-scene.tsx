@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { PopIn } from '@/components/adventure/pop-in';
+import { PopIn } from '@/components/ui/pop-in';
 import { Kiko, type KikoPose } from '@/components/character/kiko';
 import { Drift } from '@/components/story/drift';
 import { SceneLayer } from '@/components/story/scene-layer';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fitFontSize } from '@/components/reward/fit-font-size';
+import { fitFontSize } from '@/components/ui/fit-font-size';
 import { AppText } from '@/components/ui/app-text';
 import { Picture } from '@/components/ui/picture';
 import { RaisedPressable } from '@/components/ui/raised-pressable';

@@ -1,4 +1,4 @@
-import { fitFontSize } from '@/components/reward/fit-font-size';
+import { fitFontSize } from '@/components/ui/fit-font-size';
 
 const LIMITS = { width: 100, minSize: 9, maxSize: 20 };
 
