@@ -24,7 +24,6 @@ export const CATEGORIES = ['color', 'clothes', 'body', 'furniture', 'object', 'n
 export type Category = (typeof CATEGORIES)[number];
 
 export const SAFETY_CLASSES = ['requestable', 'nameOnly', 'hazard'] as const;
-export type SafetyClass = (typeof SAFETY_CLASSES)[number];
 
 export const STORY_KEYS = ['picnic', 'bath', 'bedtime', 'birthday'] as const;
 export type StoryKey = (typeof STORY_KEYS)[number];

@@ -1,5 +1,5 @@
 /**
- * @jest-environment <rootDir>/tests/support/time-zone-environment.js
+ * @jest-environment ./tests/support/time-zone-environment.js
  * @jest-environment-options {"timeZone": "Europe/Berlin"}
  */
 import { createSampleFind, createSampleSession } from '@/dev/sample-data';

@@ -9,7 +9,7 @@ import { openDatabase } from '@/services/storage/database';
 import type { LifecycleState } from '@/services/types';
 
 /** A Wednesday. */
-export const DEFAULT_NOW = new Date(2027, 0, 13, 10);
+const DEFAULT_NOW = new Date(2027, 0, 13, 10);
 const TIMER_STEP_MS = 100;
 
 let backPressHandlers = [];
