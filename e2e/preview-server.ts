@@ -10,7 +10,7 @@ import serveFiles from 'serve-handler';
 
 import { copyLiteRtFiles } from '@/scripts/copy-litert-files';
 
-export type PreviewServer = { url: string; close(): Promise<void> };
+type PreviewServer = { url: string; close(): Promise<void> };
 
 /** Exports the dev entry for the browser and serves it on a free loopback port. */
 export async function startPreviewServer(): Promise<PreviewServer> {

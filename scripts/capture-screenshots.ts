@@ -1,7 +1,9 @@
 import { mkdir, readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import pMap from 'p-map';
 import type { Browser } from 'playwright-core';
 
 import type { Language } from '@/content/enums';
@@ -120,10 +122,16 @@ async function captureScreenshots(): Promise<void> {
       : { url: values.url, close: async () => {} };
   const browser = await launchBrowser();
 
-  for (const scenario of scenarios) {
-    const variants =
-      scenario.isMainScreen && shouldCaptureVariants ? [PHONE, ...MAIN_SCREEN_VARIANTS] : [PHONE];
-    for (const variant of variants) {
+  const captures = scenarios.flatMap((scenario) => {
+    const hasVariants = scenario.isMainScreen && shouldCaptureVariants;
+    return [PHONE, ...(hasVariants ? MAIN_SCREEN_VARIANTS : [])].map((variant) => ({
+      scenario,
+      variant,
+    }));
+  });
+  await pMap(
+    captures,
+    async ({ scenario, variant }) => {
       const filePath = path.join(outputDirectory, `${scenario.name}${variant.suffix}.png`);
       try {
         await captureScenario(browser, server.url, scenario, variant, filePath);
@@ -132,8 +140,9 @@ async function captureScreenshots(): Promise<void> {
         console.error(`${filePath} did not reach its state: ${error}`);
         process.exitCode = 1;
       }
-    }
-  }
+    },
+    { concurrency: Math.ceil(availableParallelism() / 2) },
+  );
   await browser.close();
   await server.close();
 }

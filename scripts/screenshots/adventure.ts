@@ -6,16 +6,10 @@ import { VOCABULARY } from '@/content/vocabulary';
 import { createSampleFind, createSampleProfile } from '@/dev/sample-data';
 import type { Scene } from '@/dev/scripted-vision';
 import type { StandInOptions } from '@/dev/stand-ins/stand-ins';
-import {
-  pressControl,
-  setScene,
-  waitForControl,
-  type Scenario,
-} from '@/scripts/screenshots/scenario';
+import { finishTask, pressControl, spotScenes, waitForControl } from '@/e2e/page-steps';
+import type { Scenario } from '@/scripts/screenshots/scenario';
 import type { ChildProfile } from '@/services/storage/records';
 
-/** Longer than the window in which a second tap counts as part of a double tap. */
-const TAP_INTERVAL_MS = 600;
 /** Holds a phase that ends with Kiko's utterance. */
 const LONG_LINE_DURATION_MS = 15_000;
 
@@ -54,20 +48,6 @@ function createScenario(name: string, setup: Setup): Scenario {
       await setup.reachState?.(page);
     },
   };
-}
-
-async function spotScenes(page: Page, ...scenes: Scene[]): Promise<void> {
-  for (const scene of scenes) {
-    await setScene(page, scene);
-    await pressControl(page, 'spot-button');
-    await page.waitForTimeout(TAP_INTERVAL_MS);
-  }
-}
-
-async function finishTask(page: Page, itemKey: string): Promise<void> {
-  await spotScenes(page, { itemKey });
-  await pressControl(page, 'said-button');
-  await page.getByTestId('word-card').waitFor({ state: 'detached' });
 }
 
 async function startSayBack(page: Page, scene: Scene): Promise<void> {

@@ -9,13 +9,8 @@ import {
   createSampleProfiles,
 } from '@/dev/sample-data';
 import type { SeedData } from '@/dev/seed-entries';
-import {
-  answerGate,
-  openGate,
-  pressControl,
-  waitForControl,
-  type Scenario,
-} from '@/scripts/screenshots/scenario';
+import { answerGate, openGate, pressControl, waitForControl } from '@/e2e/page-steps';
+import type { Scenario } from '@/scripts/screenshots/scenario';
 
 const [, leo] = createSampleProfiles(2);
 const mia = createSampleProfile({ focusWordKeys: ['ball', 'pizza', 'spoon', 'nose'] });

@@ -1,6 +1,7 @@
 import { NO_ENTITLEMENT } from '@/dev/fakeBilling';
 import { createSampleProfile, createSampleProfiles } from '@/dev/sample-data';
-import { pressControl, type Scenario } from '@/scripts/screenshots/scenario';
+import { pressControl } from '@/e2e/page-steps';
+import type { Scenario } from '@/scripts/screenshots/scenario';
 
 const data = { profiles: [createSampleProfile()] };
 const notEntitledOptions = {

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
-import { pressControl, waitForControl, type Scenario } from '@/scripts/screenshots/scenario';
+import { pressControl, waitForControl } from '@/e2e/page-steps';
+import type { Scenario } from '@/scripts/screenshots/scenario';
 
 async function openNameStep(page: Page): Promise<void> {
   await pressControl(page, 'onboarding-start');

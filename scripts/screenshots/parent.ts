@@ -4,13 +4,8 @@ import type { Page } from 'playwright-core';
 import { NO_ENTITLEMENT, YEARLY_ENTITLEMENT, type FakeBillingSwitches } from '@/dev/fakeBilling';
 import { createSampleProfile } from '@/dev/sample-data';
 import type { StandInOptions } from '@/dev/stand-ins/stand-ins';
-import {
-  answerGate,
-  openGate,
-  pressControl,
-  waitForControl,
-  type Scenario,
-} from '@/scripts/screenshots/scenario';
+import { answerGate, openGate, pressControl, waitForControl } from '@/e2e/page-steps';
+import type { Scenario } from '@/scripts/screenshots/scenario';
 
 const NEVER_MS = 600_000;
 const data = { profiles: [createSampleProfile()] };

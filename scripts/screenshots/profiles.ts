@@ -1,7 +1,8 @@
 import type { Page } from 'playwright-core';
 
 import { createSampleProfile, createSampleProfiles } from '@/dev/sample-data';
-import { answerGate, openGate, pressControl, type Scenario } from '@/scripts/screenshots/scenario';
+import { answerGate, openGate, pressControl } from '@/e2e/page-steps';
+import type { Scenario } from '@/scripts/screenshots/scenario';
 
 const profile = createSampleProfile({
   focusWordKeys: ['ball', 'shoe', 'banana', 'teddy'],

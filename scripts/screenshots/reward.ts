@@ -1,14 +1,14 @@
 import { createSampleProfile } from '@/dev/sample-data';
 import {
+  finishTask,
   pressControl,
-  setScene,
+  spotScenes,
+  TAP_INTERVAL_MS,
   waitForControl,
-  type Scenario,
-} from '@/scripts/screenshots/scenario';
+} from '@/e2e/page-steps';
+import type { Scenario } from '@/scripts/screenshots/scenario';
 
 const TASK_COUNT = 5;
-/** Longer than the window in which a second tap counts as part of a double tap. */
-const TAP_INTERVAL_MS = 600;
 const FIVE_ITEM_KEYS = ['teddy', 'sock', 'banana', 'chair', 'cup'];
 
 type Setup = { itemKeys: string[]; childName?: string; isMainScreen?: boolean };
@@ -27,16 +27,9 @@ function createScenario(
       await pressControl(page, 'continue-button');
 
       for (const [index, itemKey] of itemKeys.entries()) {
-        await setScene(page, { itemKey });
         // Kiko asks for something else once before a repeat counts.
-        const tapCount = itemKeys.indexOf(itemKey) < index ? 2 : 1;
-        for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
-          await pressControl(page, 'spot-button');
-          await page.waitForTimeout(TAP_INTERVAL_MS);
-        }
-        await waitForControl(page, 'said-button');
-        if (index > 0) await pressControl(page, 'said-button');
-        await page.getByTestId('word-card').waitFor({ state: 'detached' });
+        if (itemKeys.indexOf(itemKey) < index) await spotScenes(page, { itemKey });
+        await finishTask(page, itemKey, { isSaid: index > 0 });
       }
       for (let taskIndex = itemKeys.length; taskIndex < TASK_COUNT; taskIndex++) {
         await page.waitForTimeout(TAP_INTERVAL_MS);

@@ -3,7 +3,8 @@ import type { Page } from 'playwright-core';
 import { type Category, LANGUAGES } from '@/content/enums';
 import { VOCABULARY } from '@/content/vocabulary';
 import { createSampleFind, createSampleProfile } from '@/dev/sample-data';
-import { pressControl, waitForControl, type Scenario } from '@/scripts/screenshots/scenario';
+import { pressControl, waitForControl } from '@/e2e/page-steps';
+import type { Scenario } from '@/scripts/screenshots/scenario';
 
 const EARNED_KEYS = [
   ...['ball', 'teddy', 'cup', 'banana', 'toyCar', 'nose', 'hand', 'ear', 'hair'],

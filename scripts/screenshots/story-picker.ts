@@ -1,12 +1,8 @@
 import { STORIES } from '@/content/adventures';
 import type { StoryKey } from '@/content/enums';
 import { createSampleProfile } from '@/dev/sample-data';
-import {
-  pressControl,
-  setScene,
-  waitForControl,
-  type Scenario,
-} from '@/scripts/screenshots/scenario';
+import { pressControl, setScene, waitForControl } from '@/e2e/page-steps';
+import type { Scenario } from '@/scripts/screenshots/scenario';
 
 const OPTIONS = { data: { profiles: [createSampleProfile()] } };
 /** Holds a scene, which otherwise ends with Kiko's utterance. */
