@@ -18,11 +18,12 @@ function importScripts(scriptPath: string): void {
   Object.assign(globalThis, { ModuleFactory: evaluateScript(require, scriptPath, WASM_DIRECTORY) });
 }
 
-/** Runs the files in assets/models under Node. Call it once per process. */
+/**
+ * Runs the files in assets/models under Node. Call it once per process. LiteRT.js logs a harmless
+ * WebGPU failure on start.
+ */
 export async function createNodeRuntime(): Promise<ModelRuntime> {
   Object.assign(globalThis, { self: globalThis, importScripts });
-  // Node 20 has no navigator, which LiteRT.js reads to look for WebGPU.
-  globalThis.navigator ??= {} as Navigator;
   await loadLiteRt(WASM_DIRECTORY);
   return createLiteRtRuntime(async (name) => new Uint8Array(await readFile(getModelPath(name))));
 }

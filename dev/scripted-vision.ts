@@ -18,7 +18,7 @@ export type Scene = {
   quality?: 'dark' | 'blurry';
 };
 
-export type ScriptedVision = {
+type ScriptedVision = {
   modelRuntime: ModelRuntime;
   captureFrame(): Promise<Frame>;
   setScene(scene: Scene): void;

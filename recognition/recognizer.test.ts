@@ -121,6 +121,24 @@ describe('hazards', () => {
   });
 });
 
+test.each(['face', 'hand'] as const)(
+  'reports a requested %s when a face and a hand are both in view',
+  async (region) => {
+    const [faceVision, handVision] = [createScriptedVision(), createScriptedVision()];
+    faceVision.setScene({ bodyRegion: 'face' });
+    handVision.setScene({ bodyRegion: 'hand' });
+    const recognizer = createRecognizer({
+      loadModel: async () => {},
+      runModel: (name, input) =>
+        (name === 'face' ? faceVision : handVision).modelRuntime.runModel(name, input),
+    });
+
+    expect(await recognizer.recognizeFrame(LIT_FRAME, { kind: 'body', region })).toMatchObject({
+      bodyRegion: region,
+    });
+  },
+);
+
 describe('bad frames', () => {
   const recognizer = createRecognizer(createRuntime({ banana: 1 }));
 

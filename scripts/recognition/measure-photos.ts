@@ -23,7 +23,7 @@ import {
 import { createRandomSource } from '@/scripts/recognition/random';
 import { generateCountFrames } from '@/scripts/recognition/synthetic-counts';
 
-export type BenchmarkOptions = {
+type BenchmarkOptions = {
   photoDirectory: string;
   seed: number;
   isDegraded: boolean;

@@ -8,7 +8,7 @@ import { findCountableKey, NAMING_GROUPS, type Photo } from '@/scripts/recogniti
 import { convertToFrame } from '@/scripts/recognition/photo-frames';
 import { createRandomSource, type RandomSource } from '@/scripts/recognition/random';
 
-export type SyntheticCountFrame = { frame: Frame; vocabKey: string; count: number };
+type SyntheticCountFrame = { frame: Frame; vocabKey: string; count: number };
 
 type Size = { width: number; height: number };
 
