@@ -1,10 +1,10 @@
 import type { LegalDocument } from '@/app/routes';
 import type { PictureName } from '@/components/ui/picture';
 import { CREDITS, type Credit } from '@/constants/credits';
-import type legalText from '@/constants/i18n/en/legal.json';
+import type en from '@/constants/i18n/en.json';
 
 type SectionName<Document extends LegalDocument> = Exclude<
-  keyof (typeof legalText)[Document],
+  keyof (typeof en)['legal'][Document],
   'title' | 'summary'
 > &
   string;

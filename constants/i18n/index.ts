@@ -1,42 +1,20 @@
 import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
+import { mapValues } from 'remeda';
 
 import { LANGUAGES, type Language } from '@/content/enums';
 
-import adventure from './en/adventure.json';
-import common from './en/common.json';
-import dashboard from './en/dashboard.json';
-import gate from './en/gate.json';
-import home from './en/home.json';
-import legal from './en/legal.json';
-import onboarding from './en/onboarding.json';
-import parent from './en/parent.json';
-import paywall from './en/paywall.json';
-import profiles from './en/profiles.json';
-import reward from './en/reward.json';
-import settings from './en/settings.json';
-import stickerBook from './en/stickerBook.json';
-import storyPicker from './en/storyPicker.json';
-import root from './en/root.json';
+import de from './de.json';
+import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
+import ko from './ko.json';
+import nl from './nl.json';
+import pt from './pt.json';
 
-const en = {
-  adventure,
-  common,
-  dashboard,
-  gate,
-  home,
-  legal,
-  onboarding,
-  parent,
-  paywall,
-  profiles,
-  reward,
-  root,
-  settings,
-  stickerBook,
-  storyPicker,
-};
+const TRANSLATIONS: Record<Language, object> = { en, es, fr, pt, it, de, nl, ko };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -53,8 +31,8 @@ export function createI18n(parentLanguage: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: parentLanguage,
-    fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    fallbackLng: false,
+    resources: mapValues(TRANSLATIONS, (translation) => ({ translation })),
     initAsync: false,
     // React Native renders values as plain text, so HTML escaping would corrupt names.
     interpolation: { escapeValue: false },
