@@ -35,7 +35,7 @@ const CASES: [language: Language, rule: string, id: LineId, expectedText: string
   ['ko', 'copula after a vowel', 'word.chair.name', '의자야!'],
   ['ko', 'exclamatory ending after a consonant', 'word.cup.again', '또 컵이네!'],
   ['ko', 'exclamatory ending after a vowel', 'word.chair.again', '또 의자네!'],
-  ['ko', 'native numeral with counter', 'count.book.3.total', '책 세 권!'],
+  ['ko', 'native numeral with counter', 'count.book.2.total', '책 두 권!'],
   ['ko', 'verb for footwear', 'word.sock.phrase', '양말을 신어!'],
   ['ko', 'verb for headwear', 'word.hat.phrase', '모자를 써!'],
   ['ko', 'letter name', 'letter.ㄱ.prompt', '기역! 이 글자로 시작하는 걸 찾아봐!'],

@@ -36,7 +36,7 @@ function Background(): ReactElement {
       />
       <Rect x={98} y={8} width={132} height={7} rx={3.5} fill="#FFCB2E" />
       <Rect x={244} y={74} width={64} height={8} rx={4} fill="#F7B573" />
-      <Circle cx={52} cy={19} r={4} fill="#FFCB2E" />
+      <Rect x={20} y={74} width={64} height={8} rx={4} fill="#F7B573" />
       <Ellipse cx={160} cy={216} rx={146} ry={29} fill="#FFF1C2" />
       <Ellipse
         cx={160}
@@ -73,10 +73,10 @@ export const BEDTIME_SCENE: SceneDefinition = {
   drift: { x: 0, y: 6 },
   kikoSpot: { x: 74, y: 222, size: 122 },
   spotByVocabKey: {
-    pajamas: { x: 52, y: 88, size: 68 },
+    clock: { x: 52, y: 77, size: 54 },
     book: { x: 276, y: 77, size: 50 },
     bed: { x: 242, y: 216, size: 140 },
     teddy: { x: 164, y: 240, size: 60 },
-    pillow: { x: 238, y: 250, size: 60 },
+    sock: { x: 238, y: 252, size: 50 },
   },
 };

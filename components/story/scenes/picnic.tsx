@@ -42,10 +42,8 @@ function Background(): ReactElement {
       <Flower x={-34} y={196} color="#F79FCB" />
       <Flower x={356} y={206} color="#FFFFFF" />
       <Flower x={60} y={290} scale={1.3} color="#F79FCB" />
-      <Flower x={176} y={322} scale={1.3} color="#FFFFFF" />
+      <Flower x={176} y={296} scale={1.3} color="#FFFFFF" />
       <Flower x={280} y={284} scale={1.3} color="#B9A2F7" />
-      <Flower x={30} y={390} scale={1.5} color="#FFFFFF" />
-      <Flower x={292} y={404} scale={1.5} color="#F79FCB" />
     </G>
   );
 }
@@ -56,8 +54,6 @@ function Clouds(): ReactElement {
       <Cloud x={56} y={40} />
       <Cloud x={196} y={74} scale={0.7} />
       <Cloud x={376} y={44} />
-      <Cloud x={250} y={-46} scale={1.2} />
-      <Cloud x={70} y={-130} scale={1.1} />
     </G>
   );
 }
