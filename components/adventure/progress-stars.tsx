@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingHorizontal: THEME.space.sm,
     borderRadius: THEME.radius.pill,
-    backgroundColor: THEME.color.scrim,
+    backgroundColor: THEME.color.mutedText,
   },
   slot: { width: STAR_SLOT_WIDTH, height: 44, alignItems: 'center', justifyContent: 'center' },
   star: { position: 'absolute' },

@@ -34,7 +34,10 @@ export function SearchView({ controller }: Props): ReactElement {
       <View style={StyleSheet.absoluteFill}>
         {preview.mount && <camera.Preview key={preview.mount.key} {...preview.mount.props} />}
       </View>
-      <Viewfinder task={task} isRecognizing={state.phase === 'recognizing'} />
+      {/* A count covers the whole frame, so it has no region to mark. */}
+      {task.count === null && (
+        <Viewfinder task={task} isRecognizing={state.phase === 'recognizing'} />
+      )}
       <RoundColumn>
         <PopIn key={state.taskIndex}>
           <PromptCard state={state} onReplay={() => dispatch({ type: 'promptReplayed' })} />

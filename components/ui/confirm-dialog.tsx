@@ -9,6 +9,9 @@ import { Dialog } from '@/components/ui/dialog';
 import type { IconName } from '@/components/ui/icon';
 import { THEME } from '@/constants/theme';
 
+/** On a child's dialog the brightest button is the one that keeps playing. */
+const CONFIRM_TONES = { parent: 'primary', child: 'white' } as const;
+
 type Props = {
   isVisible: boolean;
   title: string;
@@ -75,7 +78,7 @@ export function ConfirmDialog({
       <Button
         label={confirmLabel}
         icon={confirmIcon}
-        tone={isDestructive ? 'coral' : 'primary'}
+        tone={isDestructive ? 'coral' : CONFIRM_TONES[size]}
         size={size}
         isLoading={isLoading}
         onPress={onConfirm}
@@ -84,7 +87,7 @@ export function ConfirmDialog({
       <Button
         label={cancelLabel ?? t('common.cancel')}
         icon={cancelIcon}
-        tone="white"
+        tone={size === 'child' ? 'success' : 'white'}
         size={size}
         onPress={onCancel}
         testID={`${testID}-cancel`}

@@ -80,10 +80,10 @@ const SETUPS: Record<string, Setup> = {
   },
   'camera-failed': { options: { camera: { fault: 'previewError' } } },
   'model-failed': { isBeforeFirstTask: true, options: { modelFault: 'load' } },
-  'first-task': { options: { data: { finds: [] } } },
+  'first-task': { isMainScreen: true, options: { data: { finds: [] } } },
   colors: { isMainScreen: true, mode: 'colors', targetKey: 'red' },
-  clothes: { mode: 'clothes' },
-  furniture: { mode: 'furniture' },
+  clothes: { isMainScreen: true, mode: 'clothes' },
+  furniture: { isMainScreen: true, mode: 'furniture' },
   body: { isMainScreen: true, mode: 'body', targetKey: 'nose' },
   mystery: { isMainScreen: true, mode: 'mystery', targetKey: 'teddy', profile: SENTENCES },
   'mystery-hint': {
@@ -119,6 +119,7 @@ const SETUPS: Record<string, Setup> = {
   },
   letters: { isMainScreen: true, mode: 'letters' },
   shuffle: {
+    isMainScreen: true,
     mode: 'shuffle',
     async reachState(page) {
       await pressControl(page, 'skip-button');
