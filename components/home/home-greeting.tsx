@@ -76,8 +76,8 @@ const styles = StyleSheet.create({
   bubble: { maxWidth: '100%', gap: 0, paddingHorizontal: 14 },
   mutedBadge: {
     position: 'absolute',
-    right: -THEME.space.sm,
-    bottom: -THEME.space.lg,
+    right: -THEME.space.md,
+    bottom: -THEME.space.xl,
     padding: 7,
     borderRadius: THEME.radius.pill,
     backgroundColor: THEME.color.ink,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { HomeLayout } from '@/components/home/home-layout';
 import { AppText } from '@/components/ui/app-text';
 import { CornerBadge } from '@/components/ui/corner-badge';
+import { fitFontSize } from '@/components/ui/fit-font-size';
 import { Picture } from '@/components/ui/picture';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
 import { THEME, type Tone } from '@/constants/theme';
@@ -22,6 +23,9 @@ const TONE_BY_MODE: Record<Mode, Tone> = {
   letters: 'yellow',
   shuffle: 'primary',
 };
+/** The width that the outline, the padding and the gap take from a label. */
+const TILE_INSET_DP = 10;
+const WIDE_INSET_DP = 28;
 const RESTRICTIONS = {
   locked: { icon: 'lock-closed', labelKey: 'home.lockedTile' },
   cameraOff: { icon: 'videocam-off', labelKey: 'home.cameraOffTile' },
@@ -54,6 +58,11 @@ export function ModeTile({
   const { tileWidth, tileHeight, actionHeight } = layout;
   const height = isWide ? actionHeight : tileHeight;
   const pictureSize = isWide ? height * 0.62 : Math.min(tileWidth * 0.64, height * 0.55);
+  const fontSize = fitFontSize(label, {
+    width: isWide ? tileWidth * 2 - pictureSize - WIDE_INSET_DP : tileWidth - TILE_INSET_DP,
+    minSize: 12,
+    maxSize: isWide ? Math.min(height * 0.33, tileWidth * 0.25) : Math.min(tileWidth * 0.15, 28),
+  });
 
   return (
     <RaisedPressable
@@ -72,7 +81,7 @@ export function ModeTile({
       </View>
       <AppText
         variant={isWide ? 'childTitle' : 'childLabel'}
-        size={isWide ? Math.min(height * 0.33, tileWidth * 0.25) : Math.min(tileWidth * 0.15, 28)}
+        size={fontSize}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={styles.label}
