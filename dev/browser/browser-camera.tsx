@@ -4,12 +4,10 @@ import { createFakePermission, type PermissionSwitches } from '@/dev/stand-ins/f
 import { FRAME_LONG_SIDE, type Frame } from '@/recognition/types';
 import type { Camera, CameraPreviewProps } from '@/services/types';
 
-const MEDIA_STYLE = {
-  position: 'absolute',
-  width: '100%',
-  height: '100%',
-  objectFit: 'cover',
-} as const;
+const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
+/** The webcam fills the screen like a phone's camera. A photo cannot be aimed, so it shows whole. */
+const VIDEO_STYLE = { ...FILL_STYLE, objectFit: 'cover' } as const;
+const PHOTO_STYLE = { ...FILL_STYLE, objectFit: 'contain' } as const;
 
 type MediaElement = HTMLImageElement | HTMLVideoElement;
 
@@ -20,15 +18,16 @@ export type BrowserCamera = Camera &
     setPhotoUri(photoUri: string | null): void;
   };
 
-/** Reads the part of `media` that `object-fit: cover` leaves visible. */
+/** Reads the part of `media` that is on screen. */
 function readVisibleFrame(media: MediaElement): Frame {
-  const [sourceWidth, sourceHeight] =
-    media instanceof HTMLVideoElement
-      ? [media.videoWidth, media.videoHeight]
-      : [media.naturalWidth, media.naturalHeight];
-  const frameScale = FRAME_LONG_SIDE / Math.max(media.clientWidth, media.clientHeight);
-  const width = Math.round(media.clientWidth * frameScale);
-  const height = Math.round(media.clientHeight * frameScale);
+  const isVideo = media instanceof HTMLVideoElement;
+  const sourceWidth = isVideo ? media.videoWidth : media.naturalWidth;
+  const sourceHeight = isVideo ? media.videoHeight : media.naturalHeight;
+  const visibleWidth = isVideo ? media.clientWidth : sourceWidth;
+  const visibleHeight = isVideo ? media.clientHeight : sourceHeight;
+  const frameScale = FRAME_LONG_SIDE / Math.max(visibleWidth, visibleHeight);
+  const width = Math.round(visibleWidth * frameScale);
+  const height = Math.round(visibleHeight * frameScale);
   const coverScale = Math.max(width / sourceWidth, height / sourceHeight);
   const [drawnWidth, drawnHeight] = [sourceWidth * coverScale, sourceHeight * coverScale];
 
@@ -82,11 +81,11 @@ export function createBrowserCamera(initialPhotoUri: string): BrowserCamera {
     }, [facing, photoUri]);
 
     return photoUri === null ? (
-      <video ref={setMedia} style={MEDIA_STYLE} autoPlay muted playsInline onLoadedData={onReady} />
+      <video ref={setMedia} style={VIDEO_STYLE} autoPlay muted playsInline onLoadedData={onReady} />
     ) : (
       <img
         ref={setMedia}
-        style={MEDIA_STYLE}
+        style={PHOTO_STYLE}
         src={photoUri}
         alt=""
         onLoad={onReady}
