@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Picture, type PictureName } from '@/components/ui/picture';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
@@ -19,7 +19,7 @@ const TABS: { category: Category; pictureName: PictureName }[] = [
 type Props = {
   language: Language;
   selectedCategory: Category;
-  /** Width and height of a tab, in dp. */
+  /** The height of a tab, and its width in one row, in dp. */
   tabSize: number;
   onSelect(category: Category): void;
 };
@@ -31,15 +31,11 @@ export function CategoryTabs({
   onSelect,
 }: Props): ReactElement {
   const t = useChildTranslation(language);
+  // A child only taps, so the tabs wrap into two rows where one row would have to scroll.
+  const isOneRow = useWindowDimensions().width > TABS.length * (tabSize + THEME.space.sm);
 
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.tabs}
-    >
+    <View role="tablist" style={styles.tabs}>
       {TABS.map(({ category, pictureName }) => (
         <RaisedPressable
           key={category}
@@ -49,7 +45,7 @@ export function CategoryTabs({
           onPress={() => onSelect(category)}
           tone={category === selectedCategory ? 'primary' : 'white'}
           radius={tabSize * 0.3}
-          style={{ width: tabSize, height: tabSize }}
+          style={{ width: isOneRow ? tabSize : '30%', height: tabSize }}
           testID={`category-tab-${category}`}
         >
           <View style={[styles.pictureBacking, { borderRadius: tabSize * 0.2 }]}>
@@ -57,18 +53,17 @@ export function CategoryTabs({
           </View>
         </RaisedPressable>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Keeps a yellow picture visible on the selected tab.
   pictureBacking: { padding: 2, backgroundColor: THEME.color.white },
-  scrollView: { flexGrow: 0, flexShrink: 0 },
   tabs: {
-    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: THEME.space.xs,
-    paddingHorizontal: THEME.space.sm,
+    gap: THEME.space.sm,
   },
 });
