@@ -50,7 +50,15 @@ describe('naming', () => {
   });
 
   test('falls back to the general word when garments share the score', async () => {
-    expect(await nameViews({ jersey: 0.34, jean: 0.33, sock: 0.33 })).toEqual(['clothes']);
+    expect(await nameViews({ jersey: 0.34, cardigan: 0.33, sock: 0.33 })).toEqual(['clothes']);
+  });
+
+  test('prefers the general word to a slightly more probable garment', async () => {
+    expect(await nameViews({ cardigan: 0.6, poncho: 0.4 })).toEqual(['clothes']);
+  });
+
+  test('gives denim the general word, since shorts and skirts share its label', async () => {
+    expect(await nameViews({ jean: 1 })).toEqual(['clothes']);
   });
 
   test.each([
