@@ -1,3 +1,4 @@
+import { estimateColorGains } from '@/recognition/exposure';
 import type { Frame } from '@/recognition/types';
 
 /** The fraction of each side that the on-screen marker encloses. */
@@ -46,7 +47,11 @@ function nameChromatic({ hue, saturation, value }: Hsv): string {
 }
 
 /** The vocabulary key of the most frequent color inside the marker, or null below 25% coverage. */
-export function findDominantColor({ width, height, pixels }: Frame): string | null {
+export function findDominantColor(frame: Frame): string | null {
+  const { width, height, pixels } = frame;
+  const gains = estimateColorGains(frame);
+  const getLevel = (index: number, channel: 0 | 1 | 2): number =>
+    Math.min(pixels[index + channel]! * gains[channel], 255);
   const getPosition = (sampleIndex: number, side: number): number =>
     Math.floor(side * (0.5 + MARKER_FRACTION * ((sampleIndex + 0.5) / SAMPLES_PER_SIDE - 0.5)));
   const counts = new Map<string, number>();
@@ -54,7 +59,7 @@ export function findDominantColor({ width, height, pixels }: Frame): string | nu
     const rowStart = getPosition(row, height) * width;
     for (let column = 0; column < SAMPLES_PER_SIDE; column++) {
       const index = (rowStart + getPosition(column, width)) * 3;
-      const color = convertToHsv(pixels[index]!, pixels[index + 1]!, pixels[index + 2]!);
+      const color = convertToHsv(getLevel(index, 0), getLevel(index, 1), getLevel(index, 2));
       const colorKey = isNeutral(color) ? nameNeutral(color) : nameChromatic(color);
       counts.set(colorKey, (counts.get(colorKey) ?? 0) + 1);
     }

@@ -41,6 +41,26 @@ describe('findDominantColor', () => {
   ])('names %s by lightness and chroma', (_, color, expectedKey) => {
     expect(findDominantColor(drawFrame(() => color))).toBe(expectedKey);
   });
+
+  test('corrects dim, warm light by the white around the marker', () => {
+    const frame = drawFrame((x, y) => (isInsideMarker(x, y) ? [90, 79, 63] : [150, 132, 105]));
+
+    expect(findDominantColor(frame)).toBe('gray');
+  });
+
+  test.each([
+    ['brown', [140, 105, 88]],
+    ['orange', [230, 135, 40]],
+    ['gray', [120, 120, 120]],
+  ])('does not take a plain %s surface for white in poor light', (expectedKey, color) => {
+    expect(findDominantColor(drawFrame(() => color))).toBe(expectedKey);
+  });
+
+  test('does not take a saturated highlight for white', () => {
+    const frame = drawFrame((x, y) => (isInsideMarker(x, y) ? [230, 135, 40] : [30, 30, 30]));
+
+    expect(findDominantColor(frame)).toBe('orange');
+  });
 });
 
 describe('findQualityProblem', () => {
@@ -123,6 +143,22 @@ describe('resampleView', () => {
 
   test('rotates the view clockwise', () => {
     expect(getTopLeftPixel({ ...square, angle: Math.PI / 2 })).toEqual([0, 0, 1]);
+  });
+
+  test('fills the repeated rows of an enlarged view', () => {
+    const input = new Float32Array(224 * 224 * 3);
+
+    resampleView(frame, { left: 0, top: 0, width: 50, height: 50 }, 'hand', input);
+
+    expect(input.filter((value) => value === 1)).toHaveLength(50176);
+  });
+
+  test('pads the rows and columns beyond the far edges', () => {
+    const input = new Float32Array(224 * 224 * 3);
+
+    resampleView(frame, { left: 212, top: 470, width: 224, height: 224 }, 'hand', input);
+
+    expect(input.filter((value) => value === 1)).toHaveLength(100);
   });
 
   test('pads outside the frame with zeros', () => {

@@ -2,8 +2,18 @@ import type { View } from '@/recognition/frame';
 import { MODEL_SPECS } from '@/recognition/model-specs';
 import type { Frame, ModelName } from '@/recognition/types';
 
+type Range = { min: number; max: number };
+
 /** Coordinates are 16.16 fixed point: without a JIT, integers are far cheaper than floats. */
 const FIXED_POINT_ONE = 1 << 16;
+
+/** The real-valued range of `column` in which `start + column * step` lies within `pixelCount`. */
+function getColumnRange(start: number, step: number, pixelCount: number): Range {
+  // Half a unit of margin keeps a step of 0 from dividing 0 by 0.
+  const atFirstPixel = (-0.5 - start) / step;
+  const atLastPixel = (pixelCount * FIXED_POINT_ONE - 0.5 - start) / step;
+  return { min: Math.min(atFirstPixel, atLastPixel), max: Math.max(atFirstPixel, atLastPixel) };
+}
 
 /**
  * Writes `view` of `frame` to `input`, normalized for the model. Samples outside the frame are
@@ -32,20 +42,34 @@ export function resampleView(frame: Frame, view: View, name: ModelName, input: F
   const originY =
     (view.top + view.height / 2) * FIXED_POINT_ONE - halfSide * (columnStepY + rowStepY);
 
+  const rowLength = side * 3;
+  let previousY: number | null = null;
   for (let row = 0; row < side; row++) {
-    let fixedX = (originX + row * rowStepX) | 0;
-    let fixedY = (originY + row * rowStepY) | 0;
-    const rowEnd = (row + 1) * side * 3;
-    for (let index = row * side * 3; index < rowEnd; index += 3) {
-      const x = fixedX >> 16;
-      const y = fixedY >> 16;
-      fixedX += columnStepX;
-      fixedY += columnStepY;
-      if (x < 0 || x >= width || y < 0 || y >= height) continue;
-      const offset = (y * width + x) * 3;
+    const startX = (originX + row * rowStepX) | 0;
+    const startY = (originY + row * rowStepY) | 0;
+    const rowStart = row * rowLength;
+    // An enlarged upright view repeats rows, and copyWithin() runs natively.
+    if (angle === 0 && startY >> 16 === previousY) {
+      input.copyWithin(rowStart, rowStart - rowLength, rowStart);
+      continue;
+    }
+    previousY = startY >> 16;
+
+    // Clipping the row to the frame saves a bounds check per sample.
+    const rangeX = getColumnRange(startX, columnStepX, width);
+    const rangeY = getColumnRange(startY, columnStepY, height);
+    const firstColumn = Math.ceil(Math.max(rangeX.min, rangeY.min, 0));
+    const lastColumn = Math.floor(Math.min(rangeX.max, rangeY.max, side - 1));
+    let fixedX = (startX + firstColumn * columnStepX) | 0;
+    let fixedY = (startY + firstColumn * columnStepY) | 0;
+    const lastIndex = rowStart + lastColumn * 3;
+    for (let index = rowStart + firstColumn * 3; index <= lastIndex; index += 3) {
+      const offset = ((fixedY >> 16) * width + (fixedX >> 16)) * 3;
       input[index] = reds[pixels[offset]!]!;
       input[index + 1] = greens[pixels[offset + 1]!]!;
       input[index + 2] = blues[pixels[offset + 2]!]!;
+      fixedX += columnStepX;
+      fixedY += columnStepY;
     }
   }
 }
