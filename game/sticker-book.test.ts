@@ -1,5 +1,8 @@
+import { CATEGORIES } from '@/content/enums';
 import { createSampleFind } from '@/dev/sample-data';
 import { listBookStickers } from '@/game/sticker-book';
+import { listAnswerItems } from '@/game/tasks/task';
+import { createTestRound } from '@/tests/support/round-simulation';
 
 function listEarnedKeys(...parameters: Parameters<typeof listBookStickers>) {
   return listBookStickers(...parameters)
@@ -57,4 +60,30 @@ test('numbers keep their order', () => {
   const stickers = listBookStickers([createSampleFind({ count: 3 })], 'en', 'number');
 
   expect(stickers.slice(0, 3).map(({ vocabKey }) => vocabKey)).toEqual(['one', 'two', 'three']);
+});
+
+test('every sticker has a task that earns it', () => {
+  const finds = [];
+  for (const mode of ['colors', 'body', 'numbers']) {
+    for (let seed = 0; seed < 50; seed++) {
+      const history = { finds, sessions: [] };
+      const { tasks } = createTestRound({
+        mode,
+        seed,
+        history,
+        profile: { speechLevel: 'sentences' },
+      });
+      finds.push(
+        ...tasks.map(({ hintKey, count }) =>
+          createSampleFind({ vocabKey: hintKey, count, saidAloud: true }),
+        ),
+      );
+    }
+  }
+  const pickerItems = listAnswerItems(createTestRound({ mode: 'explore' }).tasks[0]);
+  finds.push(...pickerItems.map(({ key }) => createSampleFind({ vocabKey: key })));
+
+  const stickers = CATEGORIES.flatMap((category) => listBookStickers(finds, 'en', category));
+
+  expect(stickers.filter(({ isEarned }) => !isEarned).map(({ vocabKey }) => vocabKey)).toEqual([]);
 });

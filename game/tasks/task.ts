@@ -5,7 +5,7 @@ import type { RecognitionRequest } from '@/recognition/types';
 
 export const TASKS_PER_ROUND = 5;
 
-/** The target of an Explore task: a `findCategory` task that accepts every category. */
+/** The target of an Explore task: a `findCategory` task that accepts any safe item. */
 export const ANY_CATEGORY = 'any';
 
 const OBJECT_CATEGORIES: Category[] = ['object', 'clothes', 'furniture'];
@@ -57,12 +57,18 @@ export function isFacePart(vocabKey: string): boolean {
   return getVocabItem(vocabKey).bodyRegion === 'face';
 }
 
+/** No model finds an arm, a knee or a tummy, so the adult's picker in Explore offers them. */
+function isExploreAnswer(item: VocabItem): boolean {
+  return isObjectWord(item) || (item.category === 'body' && item.bodyRegion === null);
+}
+
 export function isValidAnswer(task: Task, item: VocabItem): boolean {
   if (item.safetyClass === 'hazard') return false;
   if (!isOpenTask(task)) return item.key === task.target;
-  if (!isObjectWord(item)) return false;
-  if (task.type === 'letter') return item.firstLetter[task.language] === task.target;
-  return task.target === ANY_CATEGORY || item.category === task.target;
+  if (task.type === 'letter') {
+    return isObjectWord(item) && item.firstLetter[task.language] === task.target;
+  }
+  return task.target === ANY_CATEGORY ? isExploreAnswer(item) : item.category === task.target;
 }
 
 /** The pictures that the adult picks from: the hint first, then in alphabetical order. */
