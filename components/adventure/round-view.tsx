@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -44,7 +43,6 @@ export function RoundView({ round, foregroundStatus, navigation, route }: Props)
 
   return (
     <View style={styles.screen} testID="adventure-screen">
-      {isFocused && <StatusBar style="light" />}
       <PhaseView
         controller={controller}
         onOpenSettings={() => navigation.navigate('Parent', { destination: 'systemSettings' })}

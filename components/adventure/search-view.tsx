@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,6 +32,7 @@ export function SearchView({ controller }: Props): ReactElement {
 
   return (
     <View style={styles.screen}>
+      <StatusBar style="light" />
       <View style={StyleSheet.absoluteFill}>
         {preview.mount && <camera.Preview key={preview.mount.key} {...preview.mount.props} />}
       </View>

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -54,6 +55,7 @@ export function WordView({ controller, match }: Props): ReactElement {
 
   return (
     <Sunburst isBright={isCheering}>
+      <StatusBar style="light" />
       <RoundColumn>
         <View style={styles.stage}>
           <PopIn>

@@ -86,7 +86,9 @@ export function useRound(round: Round, options: Options): RoundController {
     !isVisible || isConfirmingLeave || blocker !== null || cameraAccess === 'checking';
 
   useEffect(() => {
-    if (isPaused) dispatch({ type: 'paused' });
+    // A round mounts paused, during the permission check. That must not replace its first cue.
+    if (isPaused) return;
+    return () => dispatch({ type: 'paused' });
   }, [isPaused]);
 
   useEffect(() => {

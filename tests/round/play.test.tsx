@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
 
 import { STORIES } from '@/content/adventures';
 import { QUIET_LEVEL_DB, VOICE_LEVEL_DB } from '@/dev/stand-ins/fake-microphone-meter';
@@ -136,6 +137,17 @@ describe('the adult', () => {
     ]);
   });
 
+  test('picks a body part that no model finds in Explore', async () => {
+    const standIns = await startAdventure('explore');
+    await spotScene(standIns, {});
+    await spotScene(standIns, {});
+    await pressControl('found-button');
+
+    await pressControl('picker-item-arm');
+
+    expect(listSpokenTexts(standIns)).toContain("That's your arm!");
+  });
+
   test('removes a wrong Find with "Not that"', async () => {
     const standIns = await startSayBack();
 
@@ -159,6 +171,17 @@ describe('modes', () => {
     expect(standIns.camera.activeFacing).toBe('back');
   });
 
+  test('introduces the first mystery of a round that has no safety card', async () => {
+    const standIns = await startAdventure('explore');
+    await pressControl('leave-button');
+    await pressControl('leave-dialog-confirm');
+
+    await pressControl('tile-mystery');
+    await waitForControl('camera-preview');
+
+    expect(getLastLineId(standIns)).toBe('shared.mysteryIntro');
+  });
+
   test('counts the dots for a child who taps none', async () => {
     const standIns = await startAdventure('numbers');
 
@@ -178,6 +201,28 @@ describe('modes', () => {
 
     expect(getLastLineId(standIns)).toBe('story.picnic.ending');
     expect(stepKeys.filter((key) => !isShown(`picture-story/${key}`))).toEqual([]);
+  });
+});
+
+describe('status bar', () => {
+  /** The StatusBar that mounted last overrides the others. */
+  function getStatusBarStyle() {
+    return screen.UNSAFE_getAllByType(StatusBar).at(-1).props.style;
+  }
+
+  test('is light over the camera', async () => {
+    await startAdventure('explore');
+
+    expect(getStatusBarStyle()).toBe('light');
+  });
+
+  test("is dark over a story's pastel scene", async () => {
+    await openMode('stories');
+    await pressControl('story-card-birthday');
+
+    await waitForControl('story-caption');
+
+    expect(getStatusBarStyle()).toBe('dark');
   });
 });
 
