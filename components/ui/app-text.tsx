@@ -1,5 +1,11 @@
 import { Children, type ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { THEME } from '@/constants/theme';
 
@@ -48,6 +54,11 @@ export function getFontStyle(weight: FontWeight, text: string, typedText = ''): 
   return { fontFamily: HANGUL_PATTERN.test(text) ? THEME.font.korean : THEME.font[weight] };
 }
 
+function scaleTextSize(style: TextStyle, scale: number): TextStyle {
+  const { fontSize = 0, lineHeight = 0 } = style;
+  return { ...style, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
 export function AppText({
   variant = 'body',
   size,
@@ -55,33 +66,40 @@ export function AppText({
   color,
   align,
   typedText,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   children,
   ...textProps
 }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const variantStyle: VariantStyle = VARIANTS[variant];
   const fontSize = size ?? variantStyle.size;
   const text = Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');
+  const textStyle = StyleSheet.flatten<TextStyle>([
+    getFontStyle(weight ?? variantStyle.weight, text, typedText),
+    {
+      fontSize,
+      lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
+      color: color ?? (variantStyle.isMuted ? THEME.color.mutedText : THEME.color.ink),
+      textAlign: align,
+    },
+    variant === 'overline' && { textTransform: 'uppercase', letterSpacing: 0.6 },
+    style,
+  ]);
+  const maxFontScale =
+    maxFontSizeMultiplier ??
+    (variantStyle.isChildText ? MAX_CHILD_FONT_SCALE : MAX_PARENT_FONT_SCALE);
+  // Android does not apply `maxFontSizeMultiplier` to the line height, so the limit is applied here.
+  const isScaleLimited = allowFontScaling && fontScale > maxFontScale;
 
   return (
     <Text
-      maxFontSizeMultiplier={
-        variantStyle.isChildText ? MAX_CHILD_FONT_SCALE : MAX_PARENT_FONT_SCALE
-      }
+      allowFontScaling={allowFontScaling && !isScaleLimited}
       lineBreakStrategyIOS="hangul-word"
-      style={[
-        getFontStyle(weight ?? variantStyle.weight, text, typedText),
-        {
-          fontSize,
-          lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
-          color: color ?? (variantStyle.isMuted ? THEME.color.mutedText : THEME.color.ink),
-          textAlign: align,
-        },
-        variant === 'overline' && { textTransform: 'uppercase', letterSpacing: 0.6 },
-        style,
-      ]}
+      style={isScaleLimited ? scaleTextSize(textStyle, maxFontScale) : textStyle}
       {...textProps}
     >
       {children}
