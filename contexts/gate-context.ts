@@ -3,7 +3,7 @@ import { createRequiredContext } from '@/contexts/create-required-context';
 export type Gate = {
   /**
    * Runs `operation`, during which backgrounding does not close the gate. Android reports the
-   * store's sheets and the permission prompt as backgrounding.
+   * purchase sheet and the permission prompt as backgrounding.
    */
   runWithGateOpen<Result>(operation: () => Promise<Result>): Promise<Result>;
 };

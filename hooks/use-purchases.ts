@@ -40,7 +40,7 @@ export function usePurchases(): Purchases {
     setRunningOperation(operation);
     setResult(null);
     try {
-      setResult((await connectivity.isOnline()) ? await runWithGateOpen(callStore) : 'offline');
+      setResult((await connectivity.isOnline()) ? await callStore() : 'offline');
     } catch {
       setResult('unreachable');
     }
@@ -50,7 +50,7 @@ export function usePurchases(): Purchases {
 
   function purchasePlan(productId: string): Promise<void> {
     return runOperation('purchase', async () => {
-      const outcome = await billing.purchase(productId);
+      const outcome = await runWithGateOpen(() => billing.purchase(productId));
       // The next check fills in `expiresAt`. Access does not wait for a second store request.
       if (outcome === 'purchased') grantEntitlement({ active: true, productId, expiresAt: null });
       return outcome;

@@ -134,13 +134,18 @@ describe('closing', () => {
     expect(screen.getByTestId('gate-question')).toBeOnTheScreen();
   });
 
-  test('hides the parent area from touch and screen readers after backgrounding', async () => {
+  test('hides the parent area from screen readers after backgrounding', async () => {
     const standIns = await renderHome();
     await openParentTab('settings');
     await emitLifecycle(standIns, 'background');
     expect(screen.getByTestId('gate-question')).toBeOnTheScreen();
     expect(screen.queryByTestId('settings')).toBeNull();
+  });
 
+  test('ignores taps on the parent area after backgrounding', async () => {
+    const standIns = await renderHome();
+    await openParentTab('settings');
+    await emitLifecycle(standIns, 'background');
     fireEvent.press(screen.getByTestId('settings-sound', INCLUDE_HIDDEN));
     await advanceTime();
     expect(screen.getByTestId('settings-sound', INCLUDE_HIDDEN)).toBeChecked();

@@ -178,6 +178,14 @@ describe('restore', () => {
     expect(screen.getByText('Your subscription has been restored.')).toBeOnTheScreen();
   });
 
+  test('closes the gate when the app is backgrounded during a restore', async () => {
+    const standIns = await openPaywall();
+    standIns.billing.latencyMs = 3000;
+    await pressControl('paywall-restore');
+    await emitLifecycle(standIns, 'background');
+    expect(screen.getByTestId('gate')).toBeOnTheScreen();
+  });
+
   test('times out after 60 s', async () => {
     const standIns = await openPaywall();
     standIns.billing.latencyMs = 600_000;
