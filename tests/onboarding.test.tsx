@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { NO_ENTITLEMENT } from '@/dev/fakeBilling';
 import {
@@ -30,11 +31,41 @@ test.each([
   expect(screen.getByTestId('profile-name')).toHaveDisplayValue(name);
 });
 
-test('requires an age and a speech level', async () => {
+test("announces a field's error to screen readers", async () => {
+  await renderApp();
+  await pressControl('onboarding-start');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await pressControl('onboarding-continue');
+
+  expect(announce.mock.calls).toEqual([['Enter a name or nickname.']]);
+});
+
+async function openLevelStep() {
   await renderApp();
   await pressControl('onboarding-start');
   await typeName('Mia');
   await pressControl('onboarding-continue');
+}
+
+test.each([
+  [['increment'], '1 year'],
+  [['increment', 'increment', 'increment', 'decrement'], '2 years'],
+  [['increment', 'decrement'], '1 year'],
+])('the screen reader actions %j choose the age "%s"', async (actionNames, expectedText) => {
+  await openLevelStep();
+  const getAgeSelect = () => screen.getByRole('adjustable', { name: 'Age' });
+
+  for (const actionName of actionNames) {
+    fireEvent(getAgeSelect(), 'accessibilityAction', { nativeEvent: { actionName } });
+    await advanceTime();
+  }
+
+  expect(getAgeSelect()).toHaveAccessibilityValue({ text: expectedText });
+});
+
+test('requires an age and a speech level', async () => {
+  await openLevelStep();
 
   await pressControl('onboarding-continue');
 

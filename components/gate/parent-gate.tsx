@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from 'remeda';
 
@@ -11,6 +11,7 @@ import { Question } from '@/components/gate/question';
 import { AppText } from '@/components/ui/app-text';
 import { WindowShell } from '@/components/ui/window-shell';
 import { THEME } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useGateChallenge } from '@/hooks/use-gate-challenge';
 
 /** The title bar, the question, two lines of text and the spacing, in dp. */
@@ -38,11 +39,7 @@ export function ParentGate({ onPass, onBack }: Props): ReactElement {
   const count = challenge.remainingTryCount;
   const triesText = t(challenge.hasFailed ? 'gate.incorrect' : 'gate.triesLeft', { count });
   const instruction = t(isLocked ? 'gate.locked' : 'gate.instruction');
-
-  const announcement = isLocked ? instruction : triesText;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(isLocked ? instruction : triesText);
 
   return (
     <WindowShell

@@ -1,12 +1,13 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { THEME } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 const KINDS = {
   info: { tone: 'blue', icon: 'information-circle' },
@@ -36,9 +37,7 @@ export function Notice({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Card tone={KINDS[kind].tone} testID={testID}>

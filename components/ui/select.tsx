@@ -7,6 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { THEME } from '@/constants/theme';
 import { useLifecycle } from '@/hooks/use-lifecycle';
 
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
 type SelectOption<Value> = {
   value: Value;
   label: string;
@@ -54,8 +56,26 @@ export function Select<Value extends string | number>({
   const text = selectedOption?.label ?? placeholder;
   const textStyle = [styles.text, getFontStyle('semiBold', text, selectedOption?.typedText)];
 
+  function selectAdjacentOption(indexOffset: 1 | -1): void {
+    const option = options[options.findIndex((other) => other.value === value) + indexOffset];
+    if (option) onChange(option.value);
+  }
+
+  // Dropdown wraps its open list in one accessible element, so VoiceOver cannot reach an option.
+  // Screen readers step through the options on the closed control instead.
   return (
-    <View style={[styles.frame, hasError && styles.invalidFrame]}>
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={accessibilityLabel}
+      aria-valuetext={text}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        selectAdjacentOption(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      onAccessibilityTap={() => selectAdjacentOption(1)}
+      style={[styles.frame, hasError && styles.invalidFrame]}
+    >
       <Dropdown
         ref={dropdown}
         data={items}
