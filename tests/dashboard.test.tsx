@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { addWeeks } from 'date-fns';
 import { times } from 'remeda';
 
 import { NO_ENTITLEMENT } from '@/dev/fakeBilling';
@@ -10,8 +11,15 @@ import {
 } from '@/dev/sample-data';
 import type { StandInOptions } from '@/dev/stand-ins/stand-ins';
 import type { Find } from '@/services/storage/records';
-import { openParentTab } from '@/tests/support/parent-area';
-import { pressControl, readStoredData, renderHome, waitUntil } from '@/tests/support/render-app';
+import { answerGate, openParentTab } from '@/tests/support/parent-area';
+import { selectOption } from '@/tests/support/profile-steps';
+import {
+  emitLifecycle,
+  pressControl,
+  readStoredData,
+  renderHome,
+  waitUntil,
+} from '@/tests/support/render-app';
 
 // The tests run on Wednesday, 13 January 2027.
 const MONDAY = new Date(2027, 0, 11, 9).toISOString();
@@ -81,6 +89,17 @@ describe('week', () => {
 
     expect(screen.getByTestId('dashboard-next-week')).toBeDisabled();
     expect(screen.getByTestId('dashboard-previous-week')).toBeDisabled();
+  });
+
+  test('is the new current week after a week in the background', async () => {
+    const standIns = await renderDashboard();
+    await emitLifecycle(standIns, 'background');
+    jest.setSystemTime(addWeeks(new Date(), 1));
+
+    await emitLifecycle(standIns, 'active');
+    await answerGate();
+
+    expect(screen.getByTestId('dashboard-week')).toHaveTextContent('Jan 18 – Jan 24This week');
   });
 
   test("writes dates in the parent's language", async () => {
@@ -154,6 +173,28 @@ describe('child switcher', () => {
 
     expect(within(screen.getByTestId('dashboard-child-select')).getByText('Mia')).toBeOnTheScreen();
     expect(screen.queryByTestId('dashboard-child-0')).toBeNull();
+  });
+
+  test('shows the words of the child chosen from the dropdown', async () => {
+    const profiles = createSampleProfiles(4);
+    const childId = profiles[3].id;
+    await renderDashboard({ profiles, finds: createFinds({ vocabKey: 'cup', childId }) });
+
+    await selectOption('dashboard-child-select', childId);
+
+    expect(screen.getByTestId('dashboard-word-en-cup')).toBeOnTheScreen();
+  });
+
+  test('leaves no open dropdown above the gate after backgrounding', async () => {
+    const profiles = createSampleProfiles(4);
+    const optionTestId = `dashboard-child-select-${profiles[3].id}`;
+    const standIns = await renderDashboard({ profiles });
+    await pressControl('dashboard-child-select');
+    expect(screen.getByTestId(optionTestId)).toBeOnTheScreen();
+
+    await emitLifecycle(standIns, 'background');
+
+    expect(screen.queryByTestId(optionTestId, { includeHiddenElements: true })).toBeNull();
   });
 });
 

@@ -43,7 +43,7 @@ export function DashboardScreen(): ReactElement | null {
         key={profile.id}
         profile={profile}
         // After a failed write no round starts, and the parent area shows the problem.
-        onPractise={() => startFocusPractice(profile.id).catch(doNothing())}
+        onPractice={() => startFocusPractice(profile.id).catch(doNothing())}
         onEditFocusWords={() => navigation.navigate('ProfileEditor', { childId: profile.id })}
       />
     </WindowShell>

@@ -19,11 +19,11 @@ const STATUS_ICON_SIZE = 28;
 type Props = {
   words: FocusWordProgress[];
   language: Language;
-  onPractise(): void;
+  onPractice(): void;
   onEdit(): void;
 };
 
-export function FocusWords({ words, language, onPractise, onEdit }: Props): ReactElement {
+export function FocusWords({ words, language, onPractice, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
 
   if (words.length === 0) {
@@ -55,7 +55,7 @@ export function FocusWords({ words, language, onPractise, onEdit }: Props): Reac
         <Button
           label={t('dashboard.focus.practise')}
           icon="play"
-          onPress={onPractise}
+          onPress={onPractice}
           testID="dashboard-practise"
         />
         <TextButton

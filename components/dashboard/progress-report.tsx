@@ -7,7 +7,7 @@ import { EmptyWeek } from '@/components/dashboard/empty-week';
 import { FocusWords } from '@/components/dashboard/focus-words';
 import { LanguageTotals } from '@/components/dashboard/language-totals';
 import { LevelProposalCard } from '@/components/dashboard/level-proposal-card';
-import { MostPractisedWords } from '@/components/dashboard/most-practised-words';
+import { MostPracticedWords } from '@/components/dashboard/most-practiced-words';
 import { NewWordsChart } from '@/components/dashboard/new-words-chart';
 import { WeekStepper } from '@/components/dashboard/week-stepper';
 import { WeekTotals } from '@/components/dashboard/week-totals';
@@ -16,25 +16,32 @@ import { AppText } from '@/components/ui/app-text';
 import { getOverallProgress } from '@/game/progress/overall-progress';
 import { getWeekProgress } from '@/game/progress/week-progress';
 import { getWeekStart } from '@/game/progress/weeks';
+import { useLifecycle } from '@/hooks/use-lifecycle';
 import type { ChildProfile, History } from '@/services/storage/records';
 
 type Props = {
   profile: ChildProfile;
   history: History;
-  onPractise(): void;
+  onPractice(): void;
   onEditFocusWords(): void;
 };
 
 export function ProgressReport({
   profile,
   history,
-  onPractise,
+  onPractice,
   onEditFocusWords,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [now] = useState(() => new Date());
+  const [now, setNow] = useState(() => new Date());
+  const [selectedWeekStart, setSelectedWeekStart] = useState<Date | null>(null);
+  // The Dashboard stays mounted in the background, possibly for days.
+  useLifecycle((state) => {
+    if (state === 'active') setNow(new Date());
+  });
+
   const currentWeekStart = getWeekStart(now);
-  const [weekStart, setWeekStart] = useState(currentWeekStart);
+  const weekStart = selectedWeekStart ?? currentWeekStart;
   const overall = useMemo(() => getOverallProgress(profile, history, now), [profile, history, now]);
   const week = getWeekProgress(history, overall.words, weekStart);
   const isCurrentWeek = isSameDay(weekStart, currentWeekStart);
@@ -46,7 +53,7 @@ export function ProgressReport({
         weekStart={weekStart}
         firstWeekStart={overall.firstWeekStart}
         currentWeekStart={currentWeekStart}
-        onChange={setWeekStart}
+        onChange={setSelectedWeekStart}
       />
       {week.isEmpty ? (
         <EmptyWeek name={profile.name} isCurrentWeek={isCurrentWeek} />
@@ -59,7 +66,7 @@ export function ProgressReport({
       <FocusWords
         words={overall.focusWords}
         language={profile.activeLanguage}
-        onPractise={onPractise}
+        onPractice={onPractice}
         onEdit={onEditFocusWords}
       />
       {overall.words.length > 0 && (
@@ -69,7 +76,7 @@ export function ProgressReport({
             weekWords={week.words}
             isCurrentWeek={isCurrentWeek}
           />
-          <MostPractisedWords words={overall.mostPractisedWords} />
+          <MostPracticedWords words={overall.mostPractisedWords} />
           <AppText variant="caption" align="center" testID="dashboard-voice-note">
             {t('dashboard.voiceNote')}
           </AppText>

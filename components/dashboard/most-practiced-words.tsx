@@ -14,7 +14,7 @@ const SAID_COLOR = THEME.color.accent;
 
 type Props = { words: WordTotal[] };
 
-export function MostPractisedWords({ words }: Props): ReactElement {
+export function MostPracticedWords({ words }: Props): ReactElement {
   const { t } = useTranslation();
   const maxFoundCount = Math.max(...words.map(({ foundCount }) => foundCount));
 
