@@ -7,17 +7,17 @@ import type { RootScreenProps } from '@/app/routes';
 import { FORM_STEPS, FormStep } from '@/components/onboarding/form-step';
 import { PermissionStep } from '@/components/onboarding/permission-step';
 import { WelcomeStep } from '@/components/onboarding/welcome-step';
-import { useDatabase } from '@/contexts/database-context';
 import { useEntitlement } from '@/contexts/entitlement-context';
 import { useServices } from '@/contexts/services-context';
 import { useProfileForm } from '@/hooks/use-profile-form';
+import { useSaveSettings } from '@/hooks/use-save-settings';
 import type { Permission } from '@/services/types';
 
 const STEPS = ['welcome', ...FORM_STEPS, 'camera', 'microphone', 'finished'] as const;
 
 export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>): ReactElement {
   const { camera, microphoneMeter } = useServices();
-  const database = useDatabase();
+  const saveSettings = useSaveSettings();
   const { status: entitlementStatus } = useEntitlement();
   const { form, hasSaveFailed, saveProfile } = useProfileForm();
   const [stepIndex, setStepIndex] = useState(0);
@@ -54,8 +54,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
   }
 
   function skipMicrophone(): void {
-    // The database reports a failed write in the parent area.
-    database.updateSettings({ voiceWaitOn: false }).catch(doNothing());
+    void saveSettings({ voiceWaitOn: false });
     goForward();
   }
 

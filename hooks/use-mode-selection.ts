@@ -37,15 +37,15 @@ export function useModeSelection(
       void handleSpeak([`mode.${selectedMode}`, 'shared.askGrownUp']);
       return;
     }
-    let isCancelled = false;
+    let isCanceled = false;
     void pTimeout(handleSpeak([`mode.${selectedMode}`]), {
       milliseconds: MODE_NAME_TIMEOUT_MS,
       fallback: doNothing(),
     }).then(() => {
-      if (!isCancelled && !isWaitingForStore) handleOpen(selectedMode);
+      if (!isCanceled && !isWaitingForStore) handleOpen(selectedMode);
     });
     return () => {
-      isCancelled = true;
+      isCanceled = true;
     };
   }, [selectedMode, isLocked, isWaitingForStore]);
 

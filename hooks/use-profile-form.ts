@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { TFunction } from 'i18next';
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { pick } from 'remeda';
@@ -8,10 +7,8 @@ import { v4 as createUuid } from 'uuid';
 import { useDatabase } from '@/contexts/database-context';
 import {
   buildProfile,
-  FORM_ERROR_CODES,
   getEmptyFormValues,
   getProfileChanges,
-  MAX_NAME_LENGTH,
   profileFormSchema,
   type ProfileFormValues,
 } from '@/game/profile-form';
@@ -23,11 +20,6 @@ type ProfileForm = {
   /** Validates and stores the form. Ignored while a save is running. */
   saveProfile(onSaved: () => void): Promise<void>;
 };
-
-export function getErrorText(t: TFunction, message: string | undefined): string | undefined {
-  const code = FORM_ERROR_CODES.find((errorCode) => errorCode === message);
-  return code && t(`profiles.errors.${code}`, { maxLength: MAX_NAME_LENGTH });
-}
 
 /** Edits `profile`, or a new child without it. Saving twice updates the same child. */
 export function useProfileForm(profile?: ChildProfile): ProfileForm {

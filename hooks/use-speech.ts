@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { doNothing } from 'remeda';
 
 import type { Utterance } from '@/content/utterance';
 import { useDatabase } from '@/contexts/database-context';
@@ -8,7 +9,10 @@ import type { SoundEffect } from '@/services/types';
 import { getVoice } from '@/services/voice';
 
 type Speech = {
-  /** Replaces the current utterance. Resolves when it ends, is stopped or fails. Silent when muted or in the background. */
+  /**
+   * Replaces the current utterance. Resolves when it ends, is stopped or fails. Silent when muted
+   * or in the background.
+   */
   speak(utterance: Utterance): Promise<void>;
   /** Stops only an utterance that this hook instance started. */
   stopSpeaking(): void;
@@ -30,7 +34,7 @@ export function useSpeech(): Speech {
 
       const voice = getVoice(utterance.language, settings, system.getLocale());
       // Every line is also on screen, so play continues after a failed clip.
-      const playback = audioOutput.playUtterance(utterance, voice).catch(() => undefined);
+      const playback = audioOutput.playUtterance(utterance, voice).catch(doNothing());
       currentPlayback.current = playback;
       setIsSpeaking(true);
       await playback;

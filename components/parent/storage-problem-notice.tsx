@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { doNothing } from 'remeda';
 
 import { Notice } from '@/components/ui/notice';
 import { THEME } from '@/constants/theme';
@@ -19,7 +18,7 @@ export function StorageProblemNotice(): ReactElement | null {
       <Notice
         kind={problem === 'dataQuarantined' ? 'warning' : 'error'}
         message={t(`parent.problems.${problem}`)}
-        onDismiss={() => database.dismissProblem(problem).catch(doNothing())}
+        onDismiss={() => database.dismissProblem(problem)}
         testID="storage-problem"
       />
     </ScrollView>

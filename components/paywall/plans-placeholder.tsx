@@ -25,6 +25,7 @@ type Props = {
 export function PlansPlaceholder({ status, purchases, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const isWaiting = purchases.runningOperation !== null;
+  const actionLabel = t(status === 'loading' ? 'paywall.subscribe' : 'common.retry');
 
   return (
     <>
@@ -48,13 +49,7 @@ export function PlansPlaceholder({ status, purchases, onRetry }: Props): ReactEl
       </View>
       <StoreResultNotice result={purchases.result} />
       <Button
-        label={t(
-          isWaiting
-            ? 'paywall.waitingForStore'
-            : status === 'loading'
-              ? 'paywall.subscribe'
-              : 'common.retry',
-        )}
+        label={isWaiting ? t('paywall.waitingForStore') : actionLabel}
         isLoading={isWaiting}
         isDisabled={status === 'loading'}
         onPress={onRetry}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { range } from 'remeda';
 
+import { getErrorText } from '@/components/profile/error-text';
 import { FormField } from '@/components/profile/form-field';
 import { LanguagePicker } from '@/components/profile/language-picker';
 import { Chip } from '@/components/ui/chip';
@@ -15,7 +16,6 @@ import { Select } from '@/components/ui/select';
 import { THEME } from '@/constants/theme';
 import { AVATAR_KEYS, SPEECH_LEVELS } from '@/content/enums';
 import type { ProfileFormValues } from '@/game/profile-form';
-import { getErrorText } from '@/hooks/use-profile-form';
 import { MAX_AGE, MIN_AGE, SAY_BACK_TIMEOUT_OPTIONS_SECONDS } from '@/services/storage/records';
 
 export const LEVEL_PICTURES = {

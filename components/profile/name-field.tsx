@@ -3,11 +3,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { getErrorText } from '@/components/profile/error-text';
 import { FormField } from '@/components/profile/form-field';
 import { getFontStyle, MAX_PARENT_FONT_SCALE } from '@/components/ui/app-text';
 import { THEME } from '@/constants/theme';
 import type { ProfileFormValues } from '@/game/profile-form';
-import { getErrorText } from '@/hooks/use-profile-form';
 
 type Props = { onSubmit?(): void };
 

@@ -12,6 +12,7 @@ import {
   SpeechLevelField,
 } from '@/components/profile/choice-fields';
 import { DeleteProfileButton } from '@/components/profile/delete-profile-button';
+import { getErrorText } from '@/components/profile/error-text';
 import { NameField } from '@/components/profile/name-field';
 import { WordListField } from '@/components/profile/word-list-field';
 import { WordPicker, type WordListName } from '@/components/profile/word-picker';
@@ -20,7 +21,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Notice } from '@/components/ui/notice';
 import { WindowShell } from '@/components/ui/window-shell';
 import { THEME } from '@/constants/theme';
-import { getErrorText, useProfileForm } from '@/hooks/use-profile-form';
+import { useProfileForm } from '@/hooks/use-profile-form';
 import type { ChildProfile } from '@/services/storage/records';
 
 type Props = {
@@ -64,7 +65,7 @@ export function ProfileEditor({ profile }: Props): ReactElement {
   return (
     <FormProvider {...form}>
       {/* The form stays mounted under the picker, which keeps its scroll position. */}
-      <View aria-hidden={openWordList !== null} style={styles.form}>
+      <View aria-hidden={openWordList !== null} collapsable={false} style={styles.form}>
         <WindowShell
           title={t(profile ? 'profiles.editor.title' : 'profiles.addChild')}
           onBack={navigation.goBack}

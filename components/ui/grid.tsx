@@ -1,6 +1,6 @@
-import { chunk } from 'remeda';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { chunk } from 'remeda';
 
 import { THEME } from '@/constants/theme';
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { doNothing } from 'remeda';
 
 import { Flag } from '@/components/ui/flag';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
@@ -38,7 +39,7 @@ export function LanguageButton({
     database.updateProfile(id, { activeLanguage: nextLanguage }).then(
       () => onChange?.(nextLanguage),
       // The flag stays as it is, and the database reports the failed write in the parent area.
-      () => undefined,
+      doNothing(),
     );
   }
 

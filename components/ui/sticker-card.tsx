@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fitFontSize } from '@/components/ui/fit-font-size';
 import { AppText } from '@/components/ui/app-text';
+import { fitFontSize } from '@/components/ui/fit-font-size';
 import { Picture } from '@/components/ui/picture';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
 import { THEME } from '@/constants/theme';

@@ -1,4 +1,5 @@
 import pTimeout from 'p-timeout';
+import { doNothing } from 'remeda';
 
 import { CLIPS, SOUND_EFFECTS } from '@/assets/audio';
 import type { Language } from '@/content/enums';
@@ -61,7 +62,7 @@ export function createAudioOutput(getLocale: () => DeviceLocale): AudioOutput {
       audioSessionLock
         .waitForUnlock()
         .then(() => effectPlayer.playClip(SOUND_EFFECTS[effect]))
-        .catch(() => undefined);
+        .catch(doNothing());
     },
 
     async hasDeviceVoice(language) {

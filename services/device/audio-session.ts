@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { setAudioModeAsync } from 'expo-audio';
+import { doNothing } from 'remeda';
 
 /** Orders the changes to the app's one audio session, which playback and the microphone share. */
 export const audioSessionLock = new Mutex();
@@ -10,6 +11,6 @@ export const audioSessionLock = new Mutex();
  */
 export async function enablePlaybackMode(): Promise<void> {
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' }).catch(
-    () => undefined,
+    doNothing(),
   );
 }

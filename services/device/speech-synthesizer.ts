@@ -1,5 +1,6 @@
 import * as Speech from 'expo-speech';
 import pTimeout from 'p-timeout';
+import { doNothing } from 'remeda';
 
 import type { Language } from '@/content/enums';
 import { selectVoice } from '@/services/device/voice-selection';
@@ -57,7 +58,7 @@ export function createSpeechSynthesizer(getLocale: () => DeviceLocale): SpeechSy
 
       function abort(): void {
         settle();
-        Speech.stop().catch(() => undefined);
+        Speech.stop().catch(doNothing());
       }
 
       abortSpeech = abort;

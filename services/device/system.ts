@@ -11,12 +11,9 @@ const KEEP_AWAKE_TAG = 'adventure';
 export function createSystem(): System {
   return {
     getLocale() {
-      try {
-        const [{ languageCode, regionCode }] = getLocales();
-        return { languageCode, regionCode };
-      } catch {
-        return { languageCode: null, regionCode: null };
-      }
+      // Despite its type, the list is empty when Android cannot read any locale.
+      const locale = getLocales().at(0);
+      return { languageCode: locale?.languageCode ?? null, regionCode: locale?.regionCode ?? null };
     },
 
     getLifecycleState() {
