@@ -1,6 +1,7 @@
 import { addSeconds, differenceInSeconds } from 'date-fns';
 import { clamp, range } from 'remeda';
 
+import { pickRandomValue, type GetRandom } from '@/game/random';
 import type { Settings } from '@/services/storage/records';
 
 const GATE_LOCK_SECONDS = 60;
@@ -21,11 +22,11 @@ function getProduct({ left, right }: GateQuestion): number {
 }
 
 /** The product always differs from that of `previous`. */
-export function createQuestion(getRandom: () => number, previous?: GateQuestion): GateQuestion {
+export function createQuestion(getRandom: GetRandom, previous?: GateQuestion): GateQuestion {
   const candidates = QUESTIONS.filter(
     (question) => !previous || getProduct(question) !== getProduct(previous),
   );
-  return candidates[Math.floor(getRandom() * candidates.length)]!;
+  return pickRandomValue(candidates, getRandom);
 }
 
 export function appendDigit(answer: string, digit: string): string {

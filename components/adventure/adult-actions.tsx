@@ -1,6 +1,7 @@
 import type { Dispatch, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NotThatButton } from '@/components/adventure/not-that-button';
 import { Button } from '@/components/ui/button';
 import { THEME } from '@/constants/theme';
 import {
@@ -16,7 +17,8 @@ type Props = { state: RoundState; dispatch: Dispatch<RoundEvent> };
 
 /** "Not that" below Kiko's answer, and "We found it!", each while it applies. */
 export function AdultActions({ state, dispatch }: Props): ReactElement | null {
-  const t = useChildTranslation(getCurrentTask(state).language);
+  const { language } = getCurrentTask(state);
+  const t = useChildTranslation(language);
   const canReject = canRejectName(state);
   const canConfirm = canAdultConfirm(state);
   if (!canReject && !canConfirm) return null;
@@ -24,14 +26,7 @@ export function AdultActions({ state, dispatch }: Props): ReactElement | null {
   return (
     <View style={styles.row}>
       {canReject && (
-        <Button
-          label={t('adventure.notThat')}
-          icon="arrow-undo"
-          tone="white"
-          size="small"
-          onPress={() => dispatch({ type: 'nameRejected' })}
-          testID="not-that-button"
-        />
+        <NotThatButton language={language} onPress={() => dispatch({ type: 'nameRejected' })} />
       )}
       {canConfirm && (
         <Button

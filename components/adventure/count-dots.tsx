@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
 import { THEME } from '@/constants/theme';
 import { getNumberItem } from '@/content/vocabulary';
-import { getCurrentTask, type RoundState } from '@/game/round/round-state';
+import { findNextDotIndex, getCurrentTask, type RoundState } from '@/game/round/round-state';
 
 const DOTS_PER_ROW = 5;
 const DOT_GAP = 6;
@@ -22,7 +22,7 @@ export function CountDots({ state, maxWidth, maxDotSize, onCount }: Props): Reac
   const { count, language } = getCurrentTask(state);
   const { countedDotIndexes } = state.progress;
   const dotIndexes = range(0, count ?? 0);
-  const nextIndex = dotIndexes.find((index) => !countedDotIndexes.includes(index));
+  const nextIndex = findNextDotIndex(state);
   const columnCount = Math.min(dotIndexes.length, DOTS_PER_ROW);
   const size = Math.min(maxDotSize, Math.floor((maxWidth + DOT_GAP) / columnCount) - DOT_GAP);
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PopIn } from '@/components/ui/pop-in';
 import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
 import { AppText } from '@/components/ui/app-text';
 import { Picture, type PictureName } from '@/components/ui/picture';
+import { PopIn } from '@/components/ui/pop-in';
 import { SpeechBubble } from '@/components/ui/speech-bubble';
 import { THEME } from '@/constants/theme';
 import { getLine } from '@/content/lines';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PopIn } from '@/components/ui/pop-in';
 import { Picture } from '@/components/ui/picture';
+import { PopIn } from '@/components/ui/pop-in';
 import { RaisedSurface } from '@/components/ui/raised-surface';
 import { THEME } from '@/constants/theme';
 import { getVocabItem } from '@/content/vocabulary';

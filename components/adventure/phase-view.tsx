@@ -15,10 +15,11 @@ type Props = { controller: RoundController; onOpenSettings(): void };
 /** Everything below the top bar. */
 export function PhaseView({ controller, onOpenSettings }: Props): ReactElement | null {
   const { state, dispatch, blocker } = controller;
-  if (blocker)
+  if (blocker) {
     return (
       <BlockerCard controller={controller} blocker={blocker} onOpenSettings={onOpenSettings} />
     );
+  }
 
   switch (state.phase) {
     case 'safety':

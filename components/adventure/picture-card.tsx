@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PopIn } from '@/components/ui/pop-in';
 import { RoundColumn } from '@/components/adventure/round-column';
-import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
+import {
+  MAX_PANEL_WIDTH_DP,
+  useAdventureLayout,
+} from '@/components/adventure/use-adventure-layout';
 import { Kiko, type KikoPose } from '@/components/character/kiko';
 import { Landscape } from '@/components/ui/landscape';
+import { PopIn } from '@/components/ui/pop-in';
 import { RaisedSurface } from '@/components/ui/raised-surface';
 import { THEME } from '@/constants/theme';
-
-const MAX_WIDTH_DP = 460;
 
 type Props = {
   pose: KikoPose;
@@ -34,7 +35,7 @@ export function PictureCard({ pose, isSpeaking, action, testID, children }: Prop
             isSpeaking={isSpeaking}
             style={styles.kiko}
           />
-          <PopIn style={[styles.bounded, { maxWidth: MAX_WIDTH_DP * scale }]}>
+          <PopIn style={[styles.bounded, { maxWidth: MAX_PANEL_WIDTH_DP * scale }]}>
             <RaisedSurface
               radius={THEME.radius.action}
               contentStyle={{ gap: gap * 0.75, padding: gap + 6 }}
@@ -52,5 +53,5 @@ export function PictureCard({ pose, isSpeaking, action, testID, children }: Prop
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   kiko: { marginBottom: -THEME.space.md, zIndex: 1 },
-  bounded: { width: '100%', maxWidth: MAX_WIDTH_DP, alignSelf: 'center' },
+  bounded: { width: '100%', maxWidth: MAX_PANEL_WIDTH_DP, alignSelf: 'center' },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PopIn } from '@/components/ui/pop-in';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
+import { PopIn } from '@/components/ui/pop-in';
 import { THEME } from '@/constants/theme';
 import { listMatches, type RoundState } from '@/game/round/round-state';
 import { useChildTranslation } from '@/hooks/use-translation';

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PopIn } from '@/components/ui/pop-in';
 import { RoundColumn } from '@/components/adventure/round-column';
-import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
+import {
+  MAX_PANEL_WIDTH_DP,
+  useAdventureLayout,
+} from '@/components/adventure/use-adventure-layout';
 import { StoryScene } from '@/components/story/story-scene';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Confetti } from '@/components/ui/confetti';
+import { PopIn } from '@/components/ui/pop-in';
 import { SpeechBubble } from '@/components/ui/speech-bubble';
 import type { StoryKey } from '@/content/enums';
 import { listMatches } from '@/game/round/round-state';
@@ -60,5 +63,5 @@ export function StoryView({ controller, storyKey }: Props): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   caption: { maxWidth: '100%', alignSelf: 'center' },
-  button: { width: '100%', maxWidth: 460, alignSelf: 'center', marginTop: 'auto' },
+  button: { width: '100%', maxWidth: MAX_PANEL_WIDTH_DP, alignSelf: 'center', marginTop: 'auto' },
 });

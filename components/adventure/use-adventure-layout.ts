@@ -4,6 +4,9 @@ import { clamp } from 'remeda';
 
 import { THEME } from '@/constants/theme';
 
+/** Keeps a card or a full-width button from stretching across a tablet. */
+export const MAX_PANEL_WIDTH_DP = 460;
+
 const COMPACT_HEIGHT_DP = 680;
 /** The safe area of the phone for which the sizes are written. */
 const REFERENCE_SIZE_DP = { width: 390, height: 780 };

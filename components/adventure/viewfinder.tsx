@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
 import { Picture } from '@/components/ui/picture';
 import { THEME } from '@/constants/theme';
-import { isFacePart, isOpenTask, type Task } from '@/game/tasks/task';
+import { isFaceTask, type Task } from '@/game/tasks/task';
 
 /** The share of each side of the frame in which a color is measured. */
 const COLOR_REGION_RATIO = 0.4;
@@ -57,7 +57,7 @@ export function Viewfinder({ task, isRecognizing }: Props): ReactElement {
 
   return (
     <View style={styles.overlay}>
-      {!isOpenTask(task) && isFacePart(task.target) ? (
+      {isFaceTask(task) ? (
         <Picture name="ui/faceOutline" size={side * 1.3} />
       ) : (
         <View style={size} testID="viewfinder">

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { clamp } from 'remeda';
 
 import { CountDots } from '@/components/adventure/count-dots';
+import { NotThatButton } from '@/components/adventure/not-that-button';
 import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { Flag } from '@/components/ui/flag';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
@@ -122,14 +122,10 @@ export function WordCard({ state, match, dispatch }: Props): ReactElement {
         )}
       </RaisedSurface>
       {canRejectName(state) && (
-        <Button
-          label={t('adventure.notThat')}
-          icon="arrow-undo"
-          size="small"
-          tone="white"
+        <NotThatButton
+          language={language}
           onPress={() => dispatch({ type: 'nameRejected' })}
           style={styles.reject}
-          testID="not-that-button"
         />
       )}
     </View>

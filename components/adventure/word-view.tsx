@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LevelBars } from '@/components/adventure/level-bars';
-import { PopIn } from '@/components/ui/pop-in';
 import { RoundColumn } from '@/components/adventure/round-column';
 import { Sunburst } from '@/components/adventure/sunburst';
-import { useAdventureLayout } from '@/components/adventure/use-adventure-layout';
+import {
+  MAX_PANEL_WIDTH_DP,
+  useAdventureLayout,
+} from '@/components/adventure/use-adventure-layout';
 import { WordCard } from '@/components/adventure/word-card';
 import { Kiko, type KikoPose } from '@/components/character/kiko';
 import { AppText } from '@/components/ui/app-text';
@@ -14,6 +16,7 @@ import { Button } from '@/components/ui/button';
 import { Confetti } from '@/components/ui/confetti';
 import { OutlinedTitle } from '@/components/ui/outlined-title';
 import { Picture } from '@/components/ui/picture';
+import { PopIn } from '@/components/ui/pop-in';
 import { SpeechBubble } from '@/components/ui/speech-bubble';
 import { THEME } from '@/constants/theme';
 import { getLine, type LineId } from '@/content/lines';
@@ -119,7 +122,7 @@ const styles = StyleSheet.create({
   compactBubble: { gap: 0, paddingVertical: THEME.space.xs, paddingHorizontal: THEME.space.md },
   footer: {
     width: '100%',
-    maxWidth: 460,
+    maxWidth: MAX_PANEL_WIDTH_DP,
     height: 80,
     alignSelf: 'center',
     justifyContent: 'center',

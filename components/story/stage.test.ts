@@ -1,5 +1,5 @@
 import { SCENES } from '@/components/story/scenes';
-import { fitStage, getSpotFrame } from '@/components/story/stage';
+import { fitStage, getSlotFrame } from '@/components/story/stage';
 import { STORIES } from '@/content/adventures';
 import { STORY_KEYS } from '@/content/enums';
 
@@ -11,14 +11,14 @@ test('centers the stage horizontally in a wide box', () => {
   expect(fitStage({ width: 400, height: 125 })).toEqual({ scale: 0.5, left: 120, top: 0 });
 });
 
-test('positions a spot by the middle of its bottom edge', () => {
-  const frame = getSpotFrame({ x: 100, y: 200, size: 40 }, { scale: 2, left: 10, top: 20 });
+test('positions a slot by the middle of its bottom edge', () => {
+  const frame = getSlotFrame({ x: 100, y: 200, size: 40 }, { scale: 2, left: 10, top: 20 });
 
   expect(frame).toEqual({ left: 170, top: 340, width: 80, height: 80 });
 });
 
-test.each(STORY_KEYS)('the %s scene has one spot for each step of its story', (storyKey) => {
-  const spotKeys = Object.keys(SCENES[storyKey].spotByVocabKey);
+test.each(STORY_KEYS)('the %s scene has one slot for each step of its story', (storyKey) => {
+  const slotKeys = Object.keys(SCENES[storyKey].slotByVocabKey);
 
-  expect(spotKeys.sort()).toEqual([...STORIES[storyKey].stepKeys].sort());
+  expect(slotKeys.sort()).toEqual([...STORIES[storyKey].stepKeys].sort());
 });

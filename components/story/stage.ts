@@ -9,7 +9,7 @@ export type Size = { width: number; height: number };
 export const STAGE: Size = { width: 320, height: 250 };
 
 /** A square in scene units, positioned by the middle of its bottom edge. */
-type Spot = { x: number; y: number; size: number };
+type Slot = { x: number; y: number; size: number };
 
 /** Each layer renders SVG elements in scene units. They are listed back to front. */
 export type SceneDefinition = {
@@ -19,8 +19,8 @@ export type SceneDefinition = {
   Foreground?: ComponentType;
   /** How far `DriftingLayer` moves to either side of its rest position, in scene units. */
   drift: { x: number; y: number };
-  kikoSpot: Spot;
-  spotByVocabKey: Record<string, Spot>;
+  kikoSlot: Slot;
+  slotByVocabKey: Record<string, Slot>;
 };
 
 /** `scale` is dp per scene unit; `left` and `top` are the stage's offset in the box, in dp. */
@@ -36,14 +36,14 @@ export function fitStage(box: Size): StageLayout {
   };
 }
 
-export function getSpotFrame(
-  spot: Spot,
+export function getSlotFrame(
+  slot: Slot,
   { scale, left, top }: StageLayout,
 ): Size & { left: number; top: number } {
   return {
-    left: left + (spot.x - spot.size / 2) * scale,
-    top: top + (spot.y - spot.size) * scale,
-    width: spot.size * scale,
-    height: spot.size * scale,
+    left: left + (slot.x - slot.size / 2) * scale,
+    top: top + (slot.y - slot.size) * scale,
+    width: slot.size * scale,
+    height: slot.size * scale,
   };
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { chunk, clamp } from 'remeda';
 
-import { fitFontSize } from '@/components/ui/fit-font-size';
 import { StoryCard } from '@/components/story/story-card';
+import { fitFontSize } from '@/components/ui/fit-font-size';
 import { THEME } from '@/constants/theme';
 import { type Language, STORY_KEYS, type StoryKey } from '@/content/enums';
 import { getLine } from '@/content/lines';

@@ -1,13 +1,19 @@
 import { type ReactElement, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
-import { PopIn } from '@/components/ui/pop-in';
 import { Kiko, type KikoPose } from '@/components/character/kiko';
 import { Drift } from '@/components/story/drift';
 import { SceneLayer } from '@/components/story/scene-layer';
 import { SCENES } from '@/components/story/scenes';
-import { fitStage, getSpotFrame, type Size, STAGE } from '@/components/story/stage';
+import { fitStage, getSlotFrame, type Size, STAGE } from '@/components/story/stage';
 import { Picture } from '@/components/ui/picture';
+import { PopIn } from '@/components/ui/pop-in';
 import type { StoryKey } from '@/content/enums';
 
 /** The scene shows first, so that the child sees the newest object arrive. */
@@ -19,10 +25,10 @@ type Props = {
   foundKeys: readonly string[];
   pose: KikoPose;
   isSpeaking?: boolean;
-  style?: StyleProp<ViewStyle>;
+  style: StyleProp<ViewStyle>;
 };
 
-/** Fills the box that `style` gives it, or its parent without one. */
+/** Fills the box that `style` gives it. */
 export function StoryScene({
   storyKey,
   foundKeys,
@@ -31,37 +37,36 @@ export function StoryScene({
   style,
 }: Props): ReactElement {
   const [measuredBox, setMeasuredBox] = useState<Size | null>(null);
-  const { Background, DriftingLayer, Foreground, drift, kikoSpot, spotByVocabKey } =
+  const { Background, DriftingLayer, Foreground, drift, kikoSlot, slotByVocabKey } =
     SCENES[storyKey];
   const box = measuredBox ?? STAGE;
   const layout = fitStage(box);
-  const foundSpots = Object.entries(spotByVocabKey).filter(([key]) => foundKeys.includes(key));
+  const foundSlots = Object.entries(slotByVocabKey).filter(([key]) => foundKeys.includes(key));
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    // A screen that is covered by another can report an empty box.
+    if (width > 0 && height > 0) setMeasuredBox({ width, height });
+  }
 
   return (
     <View
       testID={`story-scene-${storyKey}`}
-      style={[styles.box, style ?? styles.fill, !measuredBox && styles.unmeasured]}
-      onLayout={({
-        nativeEvent: {
-          layout: { width, height },
-        },
-      }) => {
-        // A screen that is covered by another can report an empty box.
-        if (width > 0 && height > 0) setMeasuredBox({ width, height });
-      }}
+      style={[styles.box, style, !measuredBox && styles.unmeasured]}
+      onLayout={handleLayout}
     >
       <SceneLayer box={box} Content={Background} />
       <Drift amplitudeX={drift.x * layout.scale} amplitudeY={drift.y * layout.scale}>
         <SceneLayer box={box} Content={DriftingLayer} />
       </Drift>
-      <View style={[styles.spot, getSpotFrame(kikoSpot, layout)]}>
-        <Kiko pose={pose} size={kikoSpot.size * layout.scale} isSpeaking={isSpeaking} />
+      <View style={[styles.slot, getSlotFrame(kikoSlot, layout)]}>
+        <Kiko pose={pose} size={kikoSlot.size * layout.scale} isSpeaking={isSpeaking} />
       </View>
       {Foreground && <SceneLayer box={box} Content={Foreground} />}
-      {foundSpots.map(([key, spot]) => {
-        const picture = <Picture name={`story/${key}`} size={spot.size * layout.scale} />;
+      {foundSlots.map(([key, slot]) => {
+        const picture = <Picture name={`story/${key}`} size={slot.size * layout.scale} />;
         return (
-          <View key={key} style={[styles.spot, getSpotFrame(spot, layout)]}>
+          <View key={key} style={[styles.slot, getSlotFrame(slot, layout)]}>
             {key === foundKeys.at(-1) ? <PopIn delayMs={POP_DELAY_MS}>{picture}</PopIn> : picture}
           </View>
         );
@@ -72,7 +77,6 @@ export function StoryScene({
 
 const styles = StyleSheet.create({
   box: { overflow: 'hidden', pointerEvents: 'none' },
-  fill: { flex: 1 },
   unmeasured: { opacity: 0 },
-  spot: { position: 'absolute', alignItems: 'center', justifyContent: 'flex-end' },
+  slot: { position: 'absolute', alignItems: 'center', justifyContent: 'flex-end' },
 });

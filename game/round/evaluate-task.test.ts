@@ -2,7 +2,7 @@ import { evaluateTask } from '@/game/round/evaluate-task';
 import { createTask } from '@/game/tasks/task';
 import { createAnalysis } from '@/tests/support/round-simulation';
 
-function evaluate(type, target, vocabKeys, fields = {}, taskFields = {}) {
+function evaluateFrame(type, target, vocabKeys, fields = {}, taskFields = {}) {
   const task = createTask({ type, target, mode: 'explore', language: 'en', ...taskFields });
   return evaluateTask(task, createAnalysis(vocabKeys, fields));
 }
@@ -15,40 +15,40 @@ test.each([
   ['letter', 'K', ['knife'], {}],
   ['count', 'cup', ['cup', 'knife'], { instanceCount: 1 }],
 ])('a hazard in view prevents a match of %s %s', (type, target, vocabKeys, fields) => {
-  expect(evaluate(type, target, vocabKeys, fields)).toEqual({
+  expect(evaluateFrame(type, target, vocabKeys, fields)).toEqual({
     outcome: 'hazard',
     vocabKey: 'knife',
   });
 });
 
 test('names nothing when no item is recognized', () => {
-  expect(evaluate('findCategory', 'any', [])).toEqual({ outcome: 'unrecognized' });
+  expect(evaluateFrame('findCategory', 'any', [])).toEqual({ outcome: 'unrecognized' });
 });
 
 describe('category', () => {
   test('matches an item of the category anywhere in the top three', () => {
-    expect(evaluate('findCategory', 'clothes', ['cup', 'bed', 'sock'])).toEqual({
+    expect(evaluateFrame('findCategory', 'clothes', ['cup', 'bed', 'sock'])).toEqual({
       outcome: 'match',
       vocabKey: 'sock',
     });
   });
 
   test('prefers a specific word to the general one', () => {
-    expect(evaluate('findCategory', 'clothes', ['clothes', 'sock'])).toEqual({
+    expect(evaluateFrame('findCategory', 'clothes', ['clothes', 'sock'])).toEqual({
       outcome: 'match',
       vocabKey: 'sock',
     });
   });
 
   test('matches a nameOnly item of the category', () => {
-    expect(evaluate('findCategory', 'furniture', ['lamp'])).toEqual({
+    expect(evaluateFrame('findCategory', 'furniture', ['lamp'])).toEqual({
       outcome: 'match',
       vocabKey: 'lamp',
     });
   });
 
   test('names the item seen on a mismatch', () => {
-    expect(evaluate('findCategory', 'clothes', ['cup'])).toEqual({
+    expect(evaluateFrame('findCategory', 'clothes', ['cup'])).toEqual({
       outcome: 'mismatch',
       vocabKey: 'cup',
     });
@@ -57,34 +57,34 @@ describe('category', () => {
 
 describe('named item', () => {
   test('accepts a sandal as a shoe', () => {
-    expect(evaluate('findItem', 'shoe', ['sandal'])).toEqual({
+    expect(evaluateFrame('findItem', 'shoe', ['sandal'])).toEqual({
       outcome: 'match',
       vocabKey: 'shoe',
     });
   });
 
   test('does not take a general word for a mismatch', () => {
-    expect(evaluate('findItem', 'sock', ['clothes'])).toEqual({ outcome: 'unrecognized' });
+    expect(evaluateFrame('findItem', 'sock', ['clothes'])).toEqual({ outcome: 'unrecognized' });
   });
 });
 
 describe('color', () => {
   test('matches the dominant color', () => {
-    expect(evaluate('findColor', 'red', ['cup'], { colorKey: 'red' })).toEqual({
+    expect(evaluateFrame('findColor', 'red', ['cup'], { colorKey: 'red' })).toEqual({
       outcome: 'match',
       vocabKey: 'red',
     });
   });
 
   test('names the object on a mismatch', () => {
-    expect(evaluate('findColor', 'red', ['cup'], { colorKey: 'blue' })).toEqual({
+    expect(evaluateFrame('findColor', 'red', ['cup'], { colorKey: 'blue' })).toEqual({
       outcome: 'mismatch',
       vocabKey: 'cup',
     });
   });
 
   test('names the measured color when no object is recognized', () => {
-    expect(evaluate('findColor', 'red', [], { colorKey: 'blue' })).toEqual({
+    expect(evaluateFrame('findColor', 'red', [], { colorKey: 'blue' })).toEqual({
       outcome: 'mismatch',
       vocabKey: 'blue',
     });
@@ -98,7 +98,7 @@ describe('count', () => {
     [2, 'match'],
     [3, 'tooMany'],
   ])('%i of two cups is %s', (instanceCount, outcome) => {
-    expect(evaluate('count', 'cup', ['cup'], { instanceCount }, { count: 2 }).outcome).toBe(
+    expect(evaluateFrame('count', 'cup', ['cup'], { instanceCount }, { count: 2 }).outcome).toBe(
       outcome,
     );
   });
@@ -106,21 +106,21 @@ describe('count', () => {
 
 describe('body part', () => {
   test('matches a face part when a face is in view', () => {
-    expect(evaluate('findItem', 'nose', [], { bodyRegion: 'face' })).toEqual({
+    expect(evaluateFrame('findItem', 'nose', [], { bodyRegion: 'face' })).toEqual({
       outcome: 'match',
       vocabKey: 'nose',
     });
   });
 
   test('names a hand shown in place of a foot', () => {
-    expect(evaluate('findItem', 'foot', [], { bodyRegion: 'hand' })).toEqual({
+    expect(evaluateFrame('findItem', 'foot', [], { bodyRegion: 'hand' })).toEqual({
       outcome: 'mismatch',
       vocabKey: 'hand',
     });
   });
 
   test('names no face part when a face is shown in place of a hand', () => {
-    expect(evaluate('findItem', 'hand', [], { bodyRegion: 'face' })).toEqual({
+    expect(evaluateFrame('findItem', 'hand', [], { bodyRegion: 'face' })).toEqual({
       outcome: 'unrecognized',
     });
   });
@@ -128,10 +128,10 @@ describe('body part', () => {
 
 describe('letter', () => {
   test('matches any safe word with the letter', () => {
-    expect(evaluate('letter', 'C', ['cat'])).toEqual({ outcome: 'match', vocabKey: 'cat' });
+    expect(evaluateFrame('letter', 'C', ['cat'])).toEqual({ outcome: 'match', vocabKey: 'cat' });
   });
 
   test("uses the first letter in the task's language", () => {
-    expect(evaluate('letter', 'Z', ['shoe'], {}, { language: 'es' }).outcome).toBe('match');
+    expect(evaluateFrame('letter', 'Z', ['shoe'], {}, { language: 'es' }).outcome).toBe('match');
   });
 });

@@ -54,12 +54,12 @@ const STATES = fc
   });
 
 test('never holds two matches for one task', () => {
-  const doubled = STATES.find((state) => {
+  const invalidState = STATES.find((state) => {
     const taskIndexes = listMatches(state).map(({ taskIndex }) => taskIndex);
     return new Set(taskIndexes).size < taskIndexes.length;
   });
 
-  expect(doubled).toBeUndefined();
+  expect(invalidState).toBeUndefined();
 });
 
 test('never matches a hazard', () => {

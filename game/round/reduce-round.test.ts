@@ -21,16 +21,16 @@ function startRound(taskFields, profile = {}, roundFields = {}) {
   return createRoundState({ ...round, ...roundFields }, false);
 }
 
-function send(state, type, fields = {}) {
+function dispatchEvent(state, type, fields = {}) {
   return reduceRound(state, { type, ...fields });
 }
 
 function endCue(state) {
-  return send(state, 'cueEnded', { cue: state.cue });
+  return dispatchEvent(state, 'cueEnded', { cue: state.cue });
 }
 
 function spotResult(state, result) {
-  return send(send(state, 'captureRequested'), 'frameRecognized', { result });
+  return dispatchEvent(dispatchEvent(state, 'captureRequested'), 'frameRecognized', { result });
 }
 
 function spotItems(state, vocabKeys, fields = {}) {
@@ -38,7 +38,7 @@ function spotItems(state, vocabKeys, fields = {}) {
 }
 
 function finishTask(state, vocabKey) {
-  return endCue(send(endCue(spotItems(state, [vocabKey])), 'sayBackEnded'));
+  return endCue(dispatchEvent(endCue(spotItems(state, [vocabKey])), 'sayBackEnded'));
 }
 
 function getSpokenText(state) {
@@ -70,13 +70,15 @@ describe('script', () => {
   test('expands a first word that the child has said', () => {
     const listening = endCue(spotItems(startRound(BALL), ['ball']));
 
-    expect(getSpokenText(send(listening, 'sayBackConfirmed'))).toBe('Ball! Roll the ball! Hooray!');
+    expect(getSpokenText(dispatchEvent(listening, 'sayBackConfirmed'))).toBe(
+      'Ball! Roll the ball! Hooray!',
+    );
   });
 
   test('cheers after a timeout too', () => {
     const listening = endCue(spotItems(startRound(BALL), ['ball']));
 
-    expect(getSpokenText(send(listening, 'sayBackEnded'))).toBe('Ball! Hooray!');
+    expect(getSpokenText(dispatchEvent(listening, 'sayBackEnded'))).toBe('Ball! Hooray!');
   });
 
   test('names a mismatch and repeats the prompt', () => {
@@ -139,11 +141,11 @@ describe('misses', () => {
 
 describe('the adult', () => {
   test('cannot confirm before the second miss', () => {
-    expect(send(startRound(BALL), 'adultConfirmed').phase).toBe('searching');
+    expect(dispatchEvent(startRound(BALL), 'adultConfirmed').phase).toBe('searching');
   });
 
   test('confirms a named target directly', () => {
-    const state = send(startRound({ ...BALL, needsAdult: true }), 'adultConfirmed');
+    const state = dispatchEvent(startRound({ ...BALL, needsAdult: true }), 'adultConfirmed');
 
     expect(state.attempts).toMatchObject([
       { vocabKey: 'ball', correct: true, confirmedBy: 'adult' },
@@ -151,16 +153,16 @@ describe('the adult', () => {
   });
 
   test('cannot pick a hazard in an open task', () => {
-    const picking = send(startRound({ ...EXPLORE, needsAdult: true }), 'adultConfirmed');
+    const picking = dispatchEvent(startRound({ ...EXPLORE, needsAdult: true }), 'adultConfirmed');
 
-    expect(send(picking, 'itemPicked', { vocabKey: 'knife' }).phase).toBe('picking');
+    expect(dispatchEvent(picking, 'itemPicked', { vocabKey: 'knife' }).phase).toBe('picking');
   });
 
   test.each([
     ['match', 'ball'],
     ['mismatch', 'cup'],
   ])('retracts a %s with "Not that" and may then confirm', (_, vocabKey) => {
-    const state = send(spotItems(startRound(BALL), [vocabKey]), 'nameRejected');
+    const state = dispatchEvent(spotItems(startRound(BALL), [vocabKey]), 'nameRejected');
 
     expect(state).toMatchObject({ phase: 'searching', attempts: [{ isRetracted: true }] });
     expect(canAdultConfirm(state)).toBe(true);
@@ -169,14 +171,16 @@ describe('the adult', () => {
 
 describe('counting', () => {
   test('speaks the number of a tapped dot', () => {
-    expect(getSpokenText(send(startRound(TWO_CUPS), 'dotCounted', { dotIndex: 1 }))).toBe('Two!');
+    expect(getSpokenText(dispatchEvent(startRound(TWO_CUPS), 'dotCounted', { dotIndex: 1 }))).toBe(
+      'Two!',
+    );
   });
 
   test('ends with the total once every dot is counted', () => {
     const counting = spotItems(startRound(TWO_CUPS), ['cup'], { instanceCount: 2 });
-    const oneCounted = endCue(send(counting, 'dotCounted', { dotIndex: 0 }));
+    const oneCounted = endCue(dispatchEvent(counting, 'dotCounted', { dotIndex: 0 }));
 
-    const state = endCue(send(oneCounted, 'dotCounted', { dotIndex: 1 }));
+    const state = endCue(dispatchEvent(oneCounted, 'dotCounted', { dotIndex: 1 }));
 
     expect(getSpokenText(state)).toBe('Two cups! Your turn. Two cups!');
   });
@@ -193,7 +197,7 @@ describe('counting', () => {
 
 describe('language switch', () => {
   test('speaks the open task again in the new language', () => {
-    const { cue } = send(startRound(BALL), 'languageChanged', { language: 'es' });
+    const { cue } = dispatchEvent(startRound(BALL), 'languageChanged', { language: 'es' });
 
     expect(cue.utterance).toMatchObject({
       language: 'es',
@@ -202,10 +206,14 @@ describe('language switch', () => {
   });
 
   test('lets a say-back finish in its own language', () => {
-    const listening = send(endCue(spotItems(startRound(BALL), ['ball'])), 'languageChanged', {
-      language: 'es',
-    });
-    const cheering = send(listening, 'sayBackEnded');
+    const listening = dispatchEvent(
+      endCue(spotItems(startRound(BALL), ['ball'])),
+      'languageChanged',
+      {
+        language: 'es',
+      },
+    );
+    const cheering = dispatchEvent(listening, 'sayBackEnded');
 
     expect([cheering, endCue(cheering)].map(({ cue }) => cue.utterance.language)).toEqual([
       'en',
@@ -214,15 +222,15 @@ describe('language switch', () => {
   });
 
   test('applies to a task that "Not that" reopens', () => {
-    const naming = send(spotItems(startRound(BALL), ['ball']), 'languageChanged', {
+    const naming = dispatchEvent(spotItems(startRound(BALL), ['ball']), 'languageChanged', {
       language: 'es',
     });
 
-    expect(send(naming, 'nameRejected').cue.utterance.language).toBe('es');
+    expect(dispatchEvent(naming, 'nameRejected').cue.utterance.language).toBe('es');
   });
 
   test('replaces a letter that the new language does not offer', () => {
-    const state = send(
+    const state = dispatchEvent(
       startRound({ type: 'letter', target: 'B', hintKey: 'ball' }),
       'languageChanged',
       { language: 'ko' },
@@ -233,9 +241,13 @@ describe('language switch', () => {
   });
 
   test("keeps the rotation of Shuffle's later tasks", () => {
-    const state = send(startRound(BALL, {}, { rotatesLanguages: true }), 'languageChanged', {
-      language: 'fr',
-    });
+    const state = dispatchEvent(
+      startRound(BALL, {}, { rotatesLanguages: true }),
+      'languageChanged',
+      {
+        language: 'fr',
+      },
+    );
 
     expect(state.tasks.map(({ language }) => language)).toEqual(['fr', 'en', 'en']);
   });
@@ -245,22 +257,22 @@ describe('late events', () => {
   test('ignores the end of a replaced cue', () => {
     const prompting = startRound(BALL);
 
-    expect(send(spotItems(prompting, ['ball']), 'cueEnded', { cue: prompting.cue }).phase).toBe(
-      'naming',
-    );
+    expect(
+      dispatchEvent(spotItems(prompting, ['ball']), 'cueEnded', { cue: prompting.cue }).phase,
+    ).toBe('naming');
   });
 
   test('ignores a result that arrives after a pause', () => {
-    const paused = send(send(startRound(BALL), 'captureRequested'), 'paused');
+    const paused = dispatchEvent(dispatchEvent(startRound(BALL), 'captureRequested'), 'paused');
 
-    expect(send(paused, 'frameRecognized', { result: createAnalysis(['ball']) }).attempts).toEqual(
-      [],
-    );
+    expect(
+      dispatchEvent(paused, 'frameRecognized', { result: createAnalysis(['ball']) }).attempts,
+    ).toEqual([]);
   });
 });
 
 test('records a skipped target without finishing its task', () => {
-  const state = send(startRound(BALL), 'taskSkipped');
+  const state = dispatchEvent(startRound(BALL), 'taskSkipped');
 
   expect(getSessionProgress(state)).toEqual({
     languages: ['en'],

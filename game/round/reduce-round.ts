@@ -8,6 +8,7 @@ import { changeLanguage } from '@/game/round/change-language';
 import {
   canAdultConfirm,
   canRejectName,
+  findNextDotIndex,
   getCurrentTask,
   isRoundOver,
   isSearchPhase,
@@ -49,10 +50,8 @@ function continueRound(state: RoundState): RoundState {
 function endCue(state: RoundState): RoundState {
   const silentState = { ...state, cue: null };
   switch (state.phase) {
-    case 'counting': {
-      const isCounted = state.progress.countedDotIndexes.length === getCurrentTask(state).count;
-      return isCounted ? enterNaming(state) : silentState;
-    }
+    case 'counting':
+      return findNextDotIndex(state) === undefined ? enterNaming(state) : silentState;
     case 'naming':
       return { ...silentState, phase: 'listening' };
     case 'cheering':

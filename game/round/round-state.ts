@@ -1,3 +1,5 @@
+import { range } from 'remeda';
+
 import type { Language } from '@/content/enums';
 import type { LineId } from '@/content/lines';
 import type { Utterance } from '@/content/utterance';
@@ -95,6 +97,12 @@ export function listMatches({ attempts }: Pick<RoundState, 'attempts'>): Attempt
 /** Undefined while the current task is open. */
 export function findCurrentMatch(state: RoundState): Attempt | undefined {
   return listMatches(state).find(({ taskIndex }) => taskIndex === state.taskIndex);
+}
+
+/** The first dot that has not been counted. Undefined once all have, or in a task without dots. */
+export function findNextDotIndex(state: RoundState): number | undefined {
+  const dotIndexes = range(0, getCurrentTask(state).count ?? 0);
+  return dotIndexes.find((index) => !state.progress.countedDotIndexes.includes(index));
 }
 
 export function isSearchPhase(phase: Phase): boolean {

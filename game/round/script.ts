@@ -2,7 +2,7 @@ import type { SpeechLevel } from '@/content/enums';
 import type { LineId } from '@/content/lines';
 import { getVocabItem } from '@/content/vocabulary';
 import type { Evaluation } from '@/game/round/evaluate-task';
-import { ANY_CATEGORY, isFacePart, isOpenTask, type Task } from '@/game/tasks/task';
+import { ANY_CATEGORY, isFaceTask, isOpenTask, type Task } from '@/game/tasks/task';
 
 /** Why a tap on "Spot it!" left the task open. */
 export type Feedback =
@@ -36,9 +36,7 @@ export function getFeedbackLineIds(task: Task, { kind, vocabKey }: Feedback): Li
     case 'tooMany':
       return ['shared.soMany', `count.showJust.${task.count ?? 1}`];
     case 'unrecognized':
-      return [
-        !isOpenTask(task) && isFacePart(task.target) ? 'shared.showFace' : 'shared.moveCloser',
-      ];
+      return [isFaceTask(task) ? 'shared.showFace' : 'shared.moveCloser'];
     case 'tooDark':
       return ['shared.tooDark'];
     case 'blurry':
@@ -75,7 +73,7 @@ export function getNamingLineIds(task: Task, vocabKey: string): LineId[] {
   if (task.type === 'clue') return ['shared.mysterySolved', nameLineId, wordLineId];
   if (isOpenTask(task)) return [nameLineId, wordLineId];
   // The models see that a face is in view, not which part the child touches.
-  return isFacePart(vocabKey) ? ['shared.iSeeYou', nameLineId] : [nameLineId];
+  return isFaceTask(task) ? ['shared.iSeeYou', nameLineId] : [nameLineId];
 }
 
 /** Precedes the cheer. After a first word, Kiko expands it by one step. */

@@ -64,90 +64,90 @@ function describeTasks(entries) {
 }
 
 test('finishes all five tasks in every mode, language and level', () => {
-  const unfinished = ROUNDS.filter(({ state }) => listMatches(state).length !== 5);
+  const unfinishedRounds = ROUNDS.filter(({ state }) => listMatches(state).length !== 5);
 
   expect(ROUNDS).toHaveLength(3360);
-  expect(unfinished.map(({ name }) => name)).toEqual([]);
+  expect(unfinishedRounds.map(({ name }) => name)).toEqual([]);
 });
 
 test('requests and suggests only requestable words', () => {
-  const unsafe = TASKS.filter(
+  const unsafeTasks = TASKS.filter(
     ({ task }) => getVocabItem(task.hintKey).safetyClass !== 'requestable',
   );
 
-  expect(describeTasks(unsafe)).toEqual([]);
+  expect(describeTasks(unsafeTasks)).toEqual([]);
 });
 
 test('requests an unreliable word only with "We found it!" from the start', () => {
-  const impossible = TASKS.filter(
+  const impossibleTasks = TASKS.filter(
     ({ task }) => !getVocabItem(task.hintKey).isReliablyRecognized && !task.needsAdult,
   );
 
-  expect(describeTasks(impossible)).toEqual([]);
+  expect(describeTasks(impossibleTasks)).toEqual([]);
 });
 
 test('needs the adult only for story steps while no focus word is set', () => {
-  const assisted = TASKS.filter(({ task }) => task.needsAdult && task.mode !== 'stories');
+  const adultTasks = TASKS.filter(({ task }) => task.needsAdult && task.mode !== 'stories');
 
-  expect(describeTasks(assisted)).toEqual([]);
+  expect(describeTasks(adultTasks)).toEqual([]);
 });
 
 test("keeps every count within the level's cap and the word's maxCount", () => {
-  const excessive = TASKS.filter(
+  const overLimitTasks = TASKS.filter(
     ({ level, task }) =>
       task.count !== null &&
       task.count > Math.min(MAX_COUNT_BY_LEVEL[level], getVocabItem(task.target).maxCount),
   );
 
-  expect(describeTasks(excessive)).toEqual([]);
+  expect(describeTasks(overLimitTasks)).toEqual([]);
 });
 
 test('offers only letters that have two requestable words', () => {
   const items = VOCABULARY.filter(
     (item) => isObjectWord(item) && item.safetyClass === 'requestable',
   );
-  const sparse = TASKS.filter(
+  const invalidLetterTasks = TASKS.filter(
     ({ task }) =>
       task.type === 'letter' &&
       items.filter((item) => item.firstLetter[task.language] === task.target).length < 2,
   );
 
-  expect(describeTasks(sparse)).toEqual([]);
+  expect(describeTasks(invalidLetterTasks)).toEqual([]);
 });
 
 test('names no target twice in a round', () => {
-  const repeating = ROUNDS.filter(({ state }) => {
+  const roundsWithDuplicates = ROUNDS.filter(({ state }) => {
     const targets = state.tasks
       .filter(({ type }) => type !== 'findCategory')
       .map(({ target }) => target);
     return new Set(targets).size < targets.length;
   });
 
-  expect(repeating.map(({ name }) => name)).toEqual([]);
+  expect(roundsWithDuplicates.map(({ name }) => name)).toEqual([]);
 });
 
 test('asks for at least eight different targets in seven days', () => {
-  const monotonous = WEEKS.filter(({ mode, rounds }) => {
+  const lowVarietyWeeks = WEEKS.filter(({ mode, rounds }) => {
     const requests = rounds.flatMap(({ state }) =>
       state.tasks.map((task) => `${task.target}/${task.count}`),
     );
     return !['explore', 'clothes', 'furniture'].includes(mode) && new Set(requests).size < 8;
   });
 
-  expect(monotonous.map(({ name }) => name)).toEqual([]);
+  expect(lowVarietyWeeks.map(({ name }) => name)).toEqual([]);
 });
 
 test('suggests at least eight different clothes in seven days', () => {
-  const monotonous = WEEKS.filter(({ mode, rounds }) => {
+  const lowVarietyWeeks = WEEKS.filter(({ mode, rounds }) => {
     const hintKeys = rounds.flatMap(({ state }) => state.tasks.map(({ hintKey }) => hintKey));
     return mode === 'clothes' && new Set(hintKeys).size < 8;
   });
 
-  expect(monotonous.map(({ name }) => name)).toEqual([]);
+  expect(lowVarietyWeeks.map(({ name }) => name)).toEqual([]);
 });
 
 test('speaks the word at least four times per task', () => {
-  const quiet = ROUNDS.flatMap(({ name, state, spokenLines }) =>
+  const underRepeatedTasks = ROUNDS.flatMap(({ name, state, spokenLines }) =>
     listMatches(state)
       .filter(({ taskIndex, vocabKey }) => {
         const ids = spokenLines.filter((line) => line.taskIndex === taskIndex).map(({ id }) => id);
@@ -159,22 +159,22 @@ test('speaks the word at least four times per task', () => {
       .map(({ task }) => ({ name, task })),
   );
 
-  expect(describeTasks(quiet)).toEqual([]);
+  expect(describeTasks(underRepeatedTasks)).toEqual([]);
 });
 
 test('never repeats a cheer within a round', () => {
-  const repeating = ROUNDS.filter(({ spokenLines }) => {
+  const roundsWithDuplicates = ROUNDS.filter(({ spokenLines }) => {
     const cheerIds = spokenLines.map(({ id }) => id).filter((id) => id.startsWith('cheer.'));
     return new Set(cheerIds).size !== 5;
   });
 
-  expect(repeating.map(({ name }) => name)).toEqual([]);
+  expect(roundsWithDuplicates.map(({ name }) => name)).toEqual([]);
 });
 
 test('keeps Clothes and Furniture open without focus words', () => {
-  const named = TASKS.filter(
+  const namedTasks = TASKS.filter(
     ({ task }) => ['clothes', 'furniture'].includes(task.mode) && !isOpenTask(task),
   );
 
-  expect(describeTasks(named)).toEqual([]);
+  expect(describeTasks(namedTasks)).toEqual([]);
 });

@@ -49,8 +49,9 @@ export function detectVoice(allSamples: LevelSample[]): VoiceActivity {
     sinceOnsetMs = loudMs > 0 ? sinceOnsetMs + durationMs : 0;
   }
 
-  if (loudMs < MIN_VOICE_DURATION_MS)
+  if (loudMs < MIN_VOICE_DURATION_MS) {
     return { hasVoice: false, voiceDurationMs: 0, hasEnded: false };
+  }
   const hasEnded = silenceMs >= END_SILENCE_MS || sinceOnsetMs >= MAX_VOICE_DURATION_MS;
   return { hasVoice: true, voiceDurationMs: sinceOnsetMs, hasEnded };
 }

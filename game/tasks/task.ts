@@ -53,8 +53,8 @@ export function isObjectWord(item: VocabItem): boolean {
   return OBJECT_CATEGORIES.includes(item.category);
 }
 
-export function isFacePart(vocabKey: string): boolean {
-  return getVocabItem(vocabKey).bodyRegion === 'face';
+export function isFaceTask(task: Task): boolean {
+  return !isOpenTask(task) && getVocabItem(task.target).bodyRegion === 'face';
 }
 
 /** No model finds an arm, a knee or a tummy, so the adult's picker in Explore offers them. */

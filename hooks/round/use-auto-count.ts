@@ -1,7 +1,6 @@
 import { useEffect, type Dispatch } from 'react';
-import { range } from 'remeda';
 
-import { getCurrentTask, type RoundEvent, type RoundState } from '@/game/round/round-state';
+import { findNextDotIndex, type RoundEvent, type RoundState } from '@/game/round/round-state';
 
 const DOT_TAP_TIMEOUT_MS = 3000;
 
@@ -12,8 +11,7 @@ export function useAutoCount(
   dispatch: Dispatch<RoundEvent>,
 ): void {
   const isWaiting = state.phase === 'counting' && state.cue === null && !isPaused;
-  const dotIndexes = range(0, isWaiting ? (getCurrentTask(state).count ?? 0) : 0);
-  const dotIndex = dotIndexes.find((index) => !state.progress.countedDotIndexes.includes(index));
+  const dotIndex = isWaiting ? findNextDotIndex(state) : undefined;
 
   useEffect(() => {
     if (dotIndex === undefined) return;

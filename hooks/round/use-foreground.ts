@@ -19,8 +19,9 @@ export function useForeground(): ForegroundStatus {
 
   useLifecycle((state) => {
     const now = Date.now();
-    if (state === 'active' && leftAt !== null && now - leftAt > ABANDON_TIMEOUT_MS)
+    if (state === 'active' && leftAt !== null && now - leftAt > ABANDON_TIMEOUT_MS) {
       setHasTimedOut(true);
+    }
     setLeftAt((previous) => (state === 'active' ? null : (previous ?? now)));
   });
 

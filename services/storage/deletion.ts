@@ -25,16 +25,9 @@ export async function finishProfileDeletions(
   store: KeyValueStore,
   repositories: Repositories,
 ): Promise<void> {
-  const tombstones = (await repositories.profiles.readRecords()).filter(
-    (entry) => !isProfile(entry),
-  );
-  await runAllSteps(
-    tombstones.map(
-      ({ id }) =>
-        () =>
-          removeChildData(store, repositories, id),
-    ),
-  );
+  const entries = await repositories.profiles.readRecords();
+  const deletedIds = entries.filter((entry) => !isProfile(entry)).map(({ id }) => id);
+  await runAllSteps(deletedIds.map((id) => () => removeChildData(store, repositories, id)));
 }
 
 async function removeChildData(

@@ -57,11 +57,8 @@ export class RecordLog<Item extends ChildRecord> {
     const indexes = (await this.getKeyIndexes()).slice(-RECENT_KEY_COUNT);
     let records: Item[] = [];
     for (const index of indexes) {
-      records = records.concat(
-        await this.getList(index)
-          .readRecords()
-          .catch(() => []),
-      );
+      const list = this.getList(index);
+      records = records.concat(await list.readRecords().catch(() => []));
     }
     return records;
   }

@@ -22,7 +22,7 @@ export const childProfileSchema = z.object({
   avatarKey: z.enum(AVATAR_KEYS),
   shuffleLanguages: z.array(languageSchema).min(1),
   focusWordKeys: z.array(z.string()).default([]),
-  /** Things that the home does not have. They are never requested. */
+  /** Things that the home does not have. Only a story's fixed steps still request them. */
   excludedWordKeys: z.array(z.string()).default([]),
   sayBackTimeoutSeconds: z.literal(SAY_BACK_TIMEOUT_OPTIONS_SECONDS).default(6),
   /** Set when a parent raises `age`; cleared when they answer the level proposal. */

@@ -66,8 +66,9 @@ test('acceptance check 4: five Numbers tasks at First words request no count abo
     const count = Number(countText);
     requestedCounts.push(count);
     await spotScene(standIns, { itemKey, count });
-    for (let dotNumber = 1; dotNumber <= count; dotNumber++)
+    for (let dotNumber = 1; dotNumber <= count; dotNumber++) {
       await pressControl(`count-dot-${dotNumber}`);
+    }
     await pressControl('said-button');
     await waitUntil(() => !isShown('word-card'));
   }
@@ -97,8 +98,9 @@ test('acceptance check 5: after a switch to French, the next prompt and its Find
 test('acceptance check 6: a completed round stores five Finds and no image data', async () => {
   const standIns = await startAdventure('explore');
 
-  for (const itemKey of ['cup', 'shoe', 'chair', 'banana', 'teddy'])
+  for (const itemKey of ['cup', 'shoe', 'chair', 'banana', 'teddy']) {
     await finishTask(standIns, { itemKey });
+  }
   await waitForControl('reward-screen');
 
   const { finds, sessions } = await readStoredData(standIns);

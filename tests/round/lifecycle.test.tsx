@@ -33,7 +33,7 @@ async function reachListening() {
 }
 
 /** `resumedControl` shows after the return; `findCount` is the number of Finds stored by then. */
-const STATES = [
+const PHASE_CASES = [
   {
     name: 'loading',
     async reachState() {
@@ -146,22 +146,25 @@ async function returnAfter(standIns, durationMs: number) {
 }
 
 describe.each(['background', 'inactive'])('when the app turns %s', (lifecycleState) => {
-  test.each(STATES)('in $name, it releases every device and resumes on return', async (state) => {
-    const standIns = await state.reachState();
+  test.each(PHASE_CASES)(
+    'in $name, it releases every device and resumes on return',
+    async (phaseCase) => {
+      const standIns = await phaseCase.reachState();
 
-    await emitLifecycle(standIns, lifecycleState);
-    await advanceTime(7000);
-    expect(getDeviceUse(standIns)).toEqual({
-      isCameraOn: false,
-      isMetering: false,
-      isPlaying: false,
-      isKeptAwake: false,
-    });
+      await emitLifecycle(standIns, lifecycleState);
+      await advanceTime(7000);
+      expect(getDeviceUse(standIns)).toEqual({
+        isCameraOn: false,
+        isMetering: false,
+        isPlaying: false,
+        isKeptAwake: false,
+      });
 
-    await returnAfter(standIns, 9 * MINUTE_MS);
-    await waitForControl(state.resumedControl);
-    expect((await readStoredData(standIns)).finds).toHaveLength(state.findCount);
-  });
+      await returnAfter(standIns, 9 * MINUTE_MS);
+      await waitForControl(phaseCase.resumedControl);
+      expect((await readStoredData(standIns)).finds).toHaveLength(phaseCase.findCount);
+    },
+  );
 });
 
 test('abandons the Session and returns Home after more than 10 minutes', async () => {

@@ -1,6 +1,6 @@
+import { getVocabItem } from '@/content/vocabulary';
 import { createSampleProfile } from '@/dev/sample-data';
 import { createSeededRandom } from '@/dev/stand-ins/seeded-random';
-import { getVocabItem } from '@/content/vocabulary';
 import { createRound, type RoundOptions } from '@/game/round/create-round';
 import { reduceRound } from '@/game/round/reduce-round';
 import { getCurrentTask, type RoundEvent, type RoundState } from '@/game/round/round-state';

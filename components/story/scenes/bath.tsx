@@ -70,8 +70,8 @@ export const BATH_SCENE: SceneDefinition = {
   DriftingLayer: Bubbles,
   Foreground: Bathtub,
   drift: { x: 3, y: 9 },
-  kikoSpot: { x: 116, y: 162, size: 126 },
-  spotByVocabKey: {
+  kikoSlot: { x: 116, y: 162, size: 126 },
+  slotByVocabKey: {
     ball: { x: 198, y: 146, size: 46 },
     bowl: { x: 124, y: 246, size: 54 },
     cup: { x: 211, y: 69, size: 44 },

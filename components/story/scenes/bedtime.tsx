@@ -71,8 +71,8 @@ export const BEDTIME_SCENE: SceneDefinition = {
   Background,
   DriftingLayer: HangingStars,
   drift: { x: 0, y: 6 },
-  kikoSpot: { x: 74, y: 222, size: 122 },
-  spotByVocabKey: {
+  kikoSlot: { x: 74, y: 222, size: 122 },
+  slotByVocabKey: {
     clock: { x: 52, y: 77, size: 54 },
     book: { x: 276, y: 77, size: 50 },
     bed: { x: 242, y: 216, size: 140 },

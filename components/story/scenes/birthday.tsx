@@ -106,8 +106,8 @@ export const BIRTHDAY_SCENE: SceneDefinition = {
   Background,
   DriftingLayer: Decorations,
   drift: { x: 6, y: 2 },
-  kikoSpot: { x: 66, y: 216, size: 122 },
-  spotByVocabKey: {
+  kikoSlot: { x: 66, y: 216, size: 122 },
+  slotByVocabKey: {
     table: { x: 276, y: 204, size: 80 },
     chair: { x: 212, y: 238, size: 72 },
     teddy: { x: 146, y: 240, size: 58 },

@@ -62,8 +62,8 @@ export const PICNIC_SCENE: SceneDefinition = {
   Background,
   DriftingLayer: Clouds,
   drift: { x: 12, y: 0 },
-  kikoSpot: { x: 66, y: 200, size: 122 },
-  spotByVocabKey: {
+  kikoSlot: { x: 66, y: 200, size: 122 },
+  slotByVocabKey: {
     basket: { x: 172, y: 188, size: 76 },
     banana: { x: 240, y: 190, size: 50 },
     cup: { x: 132, y: 234, size: 48 },
