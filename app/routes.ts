@@ -40,7 +40,7 @@ export type LegalDocument = 'privacy' | 'terms' | 'credits';
 export type ParentStackParams = {
   Tabs: NavigatorScreenParams<ParentTabParams>;
   /** Without `childId`, the editor adds a child. */
-  ProfileEditor: { childId?: string };
+  ProfileEditor: { childId?: string; opensFocusWords?: boolean };
   Paywall: undefined;
   Legal: { document: LegalDocument };
 };

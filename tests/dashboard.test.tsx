@@ -268,11 +268,20 @@ describe('focus words', () => {
     ]);
   });
 
+  test('choosing focus words opens the word picker directly', async () => {
+    await renderHome();
+    await openParentTab('dashboard');
+
+    await pressControl('dashboard-edit-focus-words');
+
+    expect(screen.getByTestId('word-picker')).toBeOnTheScreen();
+  });
+
   test('"Practise now" leaves the parent area for a round of the viewed child', async () => {
     const standIns = await renderDashboard(createFamily());
     await pressControl('dashboard-child-1');
 
-    await pressControl('dashboard-practise');
+    await pressControl('dashboard-practice');
     await waitUntil(() => screen.queryByTestId('adventure-screen'));
 
     expect((await readStoredData(standIns, LEO_ID)).sessions).toHaveLength(1);
@@ -283,7 +292,7 @@ describe('focus words', () => {
     await renderDashboard(createFamily(), { billing: { entitlement: NO_ENTITLEMENT } });
     await pressControl('dashboard-child-1');
 
-    await pressControl('dashboard-practise');
+    await pressControl('dashboard-practice');
 
     expect(screen.getByTestId('paywall')).toBeOnTheScreen();
   });

@@ -44,7 +44,9 @@ export function DashboardScreen(): ReactElement | null {
         profile={profile}
         // After a failed write no round starts, and the parent area shows the problem.
         onPractice={() => startFocusPractice(profile.id).catch(doNothing())}
-        onEditFocusWords={() => navigation.navigate('ProfileEditor', { childId: profile.id })}
+        onEditFocusWords={() =>
+          navigation.navigate('ProfileEditor', { childId: profile.id, opensFocusWords: true })
+        }
       />
     </WindowShell>
   );

@@ -8,7 +8,7 @@ import { useDatabaseSnapshot } from '@/contexts/database-context';
 type Props = NativeStackScreenProps<ParentStackParams, 'ProfileEditor'>;
 
 export function ProfileEditorScreen({ navigation, route }: Props): ReactElement | null {
-  const { childId } = route.params;
+  const { childId, opensFocusWords } = route.params;
   const { profiles } = useDatabaseSnapshot();
   const profile = profiles.find(({ id }) => id === childId);
   const isDeleted = childId !== undefined && profile === undefined;
@@ -19,5 +19,5 @@ export function ProfileEditorScreen({ navigation, route }: Props): ReactElement 
     if (shouldGoBack) navigation.goBack();
   }, [shouldGoBack, navigation]);
 
-  return isDeleted ? null : <ProfileEditor profile={profile} />;
+  return isDeleted ? null : <ProfileEditor profile={profile} opensFocusWords={opensFocusWords} />;
 }

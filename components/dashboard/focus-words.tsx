@@ -53,10 +53,10 @@ export function FocusWords({ words, language, onPractice, onEdit }: Props): Reac
       ))}
       <View style={styles.actions}>
         <Button
-          label={t('dashboard.focus.practise')}
+          label={t('dashboard.focus.practice')}
           icon="play"
           onPress={onPractice}
-          testID="dashboard-practise"
+          testID="dashboard-practice"
         />
         <TextButton
           label={t('dashboard.focus.edit')}

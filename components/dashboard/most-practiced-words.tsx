@@ -19,10 +19,10 @@ export function MostPracticedWords({ words }: Props): ReactElement {
   const maxFoundCount = Math.max(...words.map(({ foundCount }) => foundCount));
 
   return (
-    <Card title={t('dashboard.mostPractised.title')} testID="dashboard-most-practised">
+    <Card title={t('dashboard.mostPracticed.title')} testID="dashboard-most-practiced">
       <View aria-hidden style={styles.legend}>
-        <LegendItem color={SAID_COLOR} label={t('dashboard.mostPractised.said')} />
-        <LegendItem color={FOUND_COLOR} label={t('dashboard.mostPractised.found')} />
+        <LegendItem color={SAID_COLOR} label={t('dashboard.mostPracticed.said')} />
+        <LegendItem color={FOUND_COLOR} label={t('dashboard.mostPracticed.found')} />
       </View>
       {words.map((word) => (
         <WordRow
@@ -30,7 +30,7 @@ export function MostPracticedWords({ words }: Props): ReactElement {
           vocabKey={word.vocabKey}
           language={word.language}
           summary={formatCounts(t, word)}
-          testID={`dashboard-practised-${getWordId(word)}`}
+          testID={`dashboard-practiced-${getWordId(word)}`}
         >
           <View style={[styles.foundBar, { width: `${(word.foundCount / maxFoundCount) * 100}%` }]}>
             <View

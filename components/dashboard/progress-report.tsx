@@ -76,7 +76,7 @@ export function ProgressReport({
             weekWords={week.words}
             isCurrentWeek={isCurrentWeek}
           />
-          <MostPracticedWords words={overall.mostPractisedWords} />
+          <MostPracticedWords words={overall.mostPracticedWords} />
           <AppText variant="caption" align="center" testID="dashboard-voice-note">
             {t('dashboard.voiceNote')}
           </AppText>

@@ -31,13 +31,19 @@ export function HomeGreeting({
   const greeting = t('home.greeting', { name });
   const invitation = t('home.invitation');
   const fontSize = clamp(kikoSize * 0.11, { min: 15, max: 30 });
+  // Keeps the bubble beside Kiko's head when the row is taller than Kiko.
+  const spareHeight = Math.max(0, heroHeight - kikoSize - THEME.space.xs);
 
   return (
     <TapTarget
       accessibilityLabel={`${greeting} ${invitation}`}
       accessibilityHint={isMuted ? t('home.soundOff') : undefined}
       onPress={onReplay}
-      style={isLandscape ? styles.column : [styles.row, { width: menuWidth, height: heroHeight }]}
+      style={
+        isLandscape
+          ? styles.column
+          : [styles.row, { width: menuWidth, height: heroHeight, paddingTop: spareHeight }]
+      }
       testID="home-greeting"
     >
       <Kiko

@@ -27,16 +27,20 @@ import type { ChildProfile } from '@/services/storage/records';
 type Props = {
   /** Without it, the editor adds a child. */
   profile?: ChildProfile;
+  /** Starts on the focus word picker instead of the form. */
+  opensFocusWords?: boolean;
 };
 
-export function ProfileEditor({ profile }: Props): ReactElement {
+export function ProfileEditor({ profile, opensFocusWords }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useWindowDimensions().width >= THEME.maxContentWidth;
   const { form, hasSaveFailed, saveProfile } = useProfileForm(profile);
   const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
   const [isSaved, setIsSaved] = useState(false);
-  const [openWordList, setOpenWordList] = useState<WordListName | null>(null);
+  const [openWordList, setOpenWordList] = useState<WordListName | null>(
+    opensFocusWords ? 'focusWordKeys' : null,
+  );
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   // The invalid field may be scrolled out of view, so the footer repeats its error.
   const firstError = errors.name ?? errors.age ?? errors.speechLevel ?? errors.languages;

@@ -8,6 +8,7 @@ import { LANGUAGE_NAMES } from '@/constants/language-names';
 import { THEME } from '@/constants/theme';
 import type { Language } from '@/content/enums';
 import { useActiveProfile, useDatabase } from '@/contexts/database-context';
+import { getNextLanguage } from '@/game/round/change-language';
 import { useChildTranslation } from '@/hooks/use-translation';
 
 type Props = {
@@ -32,8 +33,7 @@ export function LanguageButton({
   if (!profile) return null;
 
   const { id, languages } = profile;
-  const nextLanguage =
-    languages[(languages.indexOf(shownLanguage) + 1) % languages.length] ?? shownLanguage;
+  const nextLanguage = getNextLanguage(languages, shownLanguage);
 
   function switchLanguage(): void {
     database.updateProfile(id, { activeLanguage: nextLanguage }).then(

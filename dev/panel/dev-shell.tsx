@@ -10,7 +10,7 @@ import { DevPanel } from '@/dev/panel/dev-panel';
 import type { Services } from '@/services/types';
 
 const MISSING_CLASSIFIER_WARNING =
-  'The classifier is missing, so only colors, body parts and a few objects are recognized. Run "npm run download:classifier".';
+  'The classifier is missing, so Kiko names no objects; Colors, Numbers and Body still work. Run "npm run download:classifier".';
 
 type Props = { services: Services & { billing: FakeBilling }; extraControls?: Control[] };
 

@@ -35,12 +35,12 @@ test('keeps the total of a language that was removed from the profile', () => {
   expect(progress.languageTotals.map(({ language }) => language)).toEqual(['ko', 'fr']);
 });
 
-test('ranks the five most practised words by their number of Finds', () => {
+test('ranks the five most practiced words by their number of Finds', () => {
   const vocabKeys = 'hat ball ball ball cup cup shoe shoe book book sock sock sock sock'.split(' ');
 
-  const { mostPractisedWords } = getProgress(vocabKeys.map((vocabKey) => ({ vocabKey })));
+  const { mostPracticedWords } = getProgress(vocabKeys.map((vocabKey) => ({ vocabKey })));
 
-  expect(mostPractisedWords.map(({ vocabKey, foundCount }) => `${vocabKey} ${foundCount}`)).toEqual(
+  expect(mostPracticedWords.map(({ vocabKey, foundCount }) => `${vocabKey} ${foundCount}`)).toEqual(
     ['sock 4', 'ball 3', 'cup 2', 'shoe 2', 'book 2'],
   );
 });

@@ -13,7 +13,7 @@ import {
 } from '@/game/progress/word-totals';
 import type { ChildProfile, History } from '@/services/storage/records';
 
-const MOST_PRACTISED_WORD_COUNT = 5;
+const MOST_PRACTICED_WORD_COUNT = 5;
 
 export type LanguageTotal = WordCounts & { language: Language };
 
@@ -24,7 +24,7 @@ export type FocusWordProgress = { vocabKey: string; foundCount: number; saidCoun
 export type OverallProgress = {
   words: WordTotal[];
   languageTotals: LanguageTotal[];
-  mostPractisedWords: WordTotal[];
+  mostPracticedWords: WordTotal[];
   focusWords: FocusWordProgress[];
   levelProposal: LevelProposal | null;
   /** The earliest week that the Dashboard can show. */
@@ -48,11 +48,11 @@ export function getOverallProgress(
       language,
       ...countWordsInLanguage(words, language),
     })),
-    mostPractisedWords: sortBy(
+    mostPracticedWords: sortBy(
       words,
       [({ foundCount }) => foundCount, 'desc'],
       [({ lastFoundAt }) => lastFoundAt, 'desc'],
-    ).slice(0, MOST_PRACTISED_WORD_COUNT),
+    ).slice(0, MOST_PRACTICED_WORD_COUNT),
     focusWords: profile.focusWordKeys
       .filter((vocabKey) => findVocabItem(vocabKey))
       .map((vocabKey) => getFocusWordProgress(words, vocabKey)),

@@ -74,9 +74,9 @@ export const SCENARIOS: Scenario[] = [
     reachState: scrollToCard('dashboard-focus-words'),
   },
   {
-    name: 'dashboard-most-practised',
+    name: 'dashboard-most-practiced',
     options: { data: familyData },
-    reachState: scrollToCard('dashboard-most-practised'),
+    reachState: scrollToCard('dashboard-most-practiced'),
   },
   { name: 'dashboard-empty', options: { data: { profiles: [leo!] } }, reachState: openDashboard },
   {

@@ -154,7 +154,7 @@ describe('closing', () => {
   test('closes when a round starts from the Dashboard', async () => {
     await renderHome({ data: { profiles: [createSampleProfile({ focusWordKeys: ['ball'] })] } });
     await openParentTab('dashboard');
-    await pressControl('dashboard-practise');
+    await pressControl('dashboard-practice');
     await waitUntil(() => screen.queryByTestId('adventure-screen'));
     expect(screen.queryByTestId('dashboard-screen', INCLUDE_HIDDEN)).toBeNull();
   });
