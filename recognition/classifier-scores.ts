@@ -10,11 +10,9 @@ export type WordScores = Map<string, number>;
 const TEMPERATURE = 0.77;
 
 /** A class that is no word (a submarine, a lemur) is less likely at home than in ImageNet. */
-const UNMAPPED_PRIOR = 0.4;
+const UNMAPPED_PRIOR = 0.5;
 /** Missing a hazard costs more than missing a toy. */
 const HAZARD_PRIOR = 3;
-/** Garments are easily confused: evidence of one without a word should outweigh a weak guess. */
-const GENERAL_GARMENT_PRIOR = 2;
 /** The classifier gives these labels to bare walls and floors. */
 const SURFACE_LABELS = ['envelope', 'shower curtain', 'tray', 'window screen'];
 const SURFACE_PRIOR = 0.2;
@@ -25,7 +23,6 @@ const MIN_SHARED_EVIDENCE = 0.005;
 function getPrior(label: string, items: VocabItem[]): number {
   if (items.length === 0) return UNMAPPED_PRIOR;
   if (SURFACE_LABELS.includes(label)) return SURFACE_PRIOR;
-  if (items.every((item) => item.key === 'clothes')) return GENERAL_GARMENT_PRIOR;
   return items.every((item) => item.safetyClass === 'hazard') ? HAZARD_PRIOR : 1;
 }
 
