@@ -6,6 +6,9 @@ import { DETECTOR_KEYS } from '@/recognition/labels';
 import type { ModelRunner } from '@/recognition/model-runner';
 import type { Frame } from '@/recognition/types';
 
+/** Even an instance too small to count scores this in the whole frame, so less skips the tiles. */
+const MIN_CANDIDATE_SCORE = 0.07;
+const MIN_INSTANCE_SCORE = 0.28;
 /** Faint detections count only beside a clear one; alone, they are usually other objects. */
 const MIN_BEST_SCORE = 0.42;
 
@@ -71,17 +74,27 @@ export async function countInstances(
   if (!DETECTOR_KEYS.includes(vocabKey)) {
     throw new Error(`The detector has no class for vocabKey "${vocabKey}".`);
   }
-  let instances: Detection[] = [];
+  const wholeFrame = getCentralRegion(frame, 1);
+  const frameDetections = await detectObjects(
+    runModel,
+    frame,
+    wholeFrame,
+    [vocabKey],
+    MIN_CANDIDATE_SCORE,
+  );
+  if (frameDetections.length === 0) return 0;
+
+  let instances = frameDetections.filter(({ score }) => score >= MIN_INSTANCE_SCORE);
   async function addInstances(tiles: Region[]): Promise<void> {
     const candidates = [...instances];
     for (const tile of tiles) {
-      const detections = await detectObjects(runModel, frame, tile, [vocabKey]);
+      const detections = await detectObjects(runModel, frame, tile, [vocabKey], MIN_INSTANCE_SCORE);
       candidates.push(...detections.filter(({ box }) => !isCutOff(box, tile, frame)));
     }
     instances = suppressDuplicates(candidates);
   }
 
-  await addInstances([getCentralRegion(frame, 1), ...getTiles(frame, COARSE_TILE_FRACTION)]);
+  await addInstances(getTiles(frame, COARSE_TILE_FRACTION));
   const smallArea = (Math.max(frame.width, frame.height) * SMALL_INSTANCE_FRACTION) ** 2;
   if (instances.some(({ box }) => getArea(box) < smallArea)) {
     await addInstances(getTiles(frame, FINE_TILE_FRACTION));

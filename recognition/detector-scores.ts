@@ -8,7 +8,7 @@ import { getGeneralKey } from '@/recognition/labels';
 import type { Frame } from '@/recognition/types';
 
 /** The detector's calibration maps this range of raw scores linearly to 0 to MAX_SCORE. */
-const RAW_SCORE_RANGE = { min: 0.3, max: 0.8 };
+export const RAW_SCORE_RANGE = { min: 0.3, max: 0.8 };
 const MAX_SCORE = 0.9;
 
 /** As fractions of the frame: the box size of full weight, and the distance of zero weight. */

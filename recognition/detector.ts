@@ -9,10 +9,6 @@ export type Detection = { vocabKey: string; score: number; box: Region };
 export const BOX_CENTER_SCALE = 10;
 export const BOX_SIZE_SCALE = 5;
 
-/** Low enough for the faintest instance that is worth counting. */
-const MIN_SCORE = 0.28;
-const MIN_LOGIT = Math.log(MIN_SCORE / (1 - MIN_SCORE));
-
 export function applySigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
 }
@@ -34,23 +30,25 @@ function decodeBox(offsets: Float32Array, anchorIndex: number, region: Region): 
 }
 
 /**
- * Returns the boxes of `vocabKeys` with raw scores, before any suppression of overlaps. They are
- * in frame pixels, without the view's rotation.
+ * Returns the boxes of `vocabKeys` with a raw score of at least `minScore`, before any suppression
+ * of overlaps. They are in frame pixels, without the view's rotation.
  */
 export async function detectObjects(
   runModel: ModelRunner,
   frame: Frame,
   view: View,
   vocabKeys: readonly string[],
+  minScore: number,
 ): Promise<Detection[]> {
   const { coordinates, scores: logits } = await runModel('detector', frame, view);
+  const minLogit = Math.log(minScore / (1 - minScore));
   const classCount = DETECTOR_KEYS.length;
   const logitCount = logits.length;
   const detections: Detection[] = [];
   DETECTOR_KEYS.forEach((vocabKey, classIndex) => {
     if (vocabKey === null || !vocabKeys.includes(vocabKey)) return;
     for (let index = classIndex; index < logitCount; index += classCount) {
-      if (logits[index]! < MIN_LOGIT) continue;
+      if (logits[index]! < minLogit) continue;
       const box = decodeBox(coordinates, Math.floor(index / classCount), view);
       detections.push({ vocabKey, score: applySigmoid(logits[index]!), box });
     }

@@ -3,7 +3,7 @@ import { partition } from 'remeda';
 import { getVocabItem } from '@/content/vocabulary';
 import { scoreClassifierOutput, type WordScores } from '@/recognition/classifier-scores';
 import { detectObjects } from '@/recognition/detector';
-import { scoreDetections } from '@/recognition/detector-scores';
+import { RAW_SCORE_RANGE, scoreDetections } from '@/recognition/detector-scores';
 import { estimateGains } from '@/recognition/exposure';
 import { getCentralRegion, type View } from '@/recognition/frame';
 import { DETECTOR_KEYS, getGeneralKey } from '@/recognition/labels';
@@ -92,7 +92,13 @@ export async function nameItems(runModel: ModelRunner, frame: Frame): Promise<Sc
   if (!isUncertain(firstScores)) return selectItems(firstScores);
 
   const secondScores = await classifyView({ ...getView(SECOND_VIEW_COVERAGE), isMirrored: true });
-  const detections = await detectObjects(runModel, frame, getView(1), DETECTED_KEYS);
+  const detections = await detectObjects(
+    runModel,
+    frame,
+    getView(1),
+    DETECTED_KEYS,
+    RAW_SCORE_RANGE.min,
+  );
   return selectItems(
     addDetections(combineViews(firstScores, secondScores), scoreDetections(detections, frame)),
   );
