@@ -31,6 +31,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+      // Metro bundles an asset through `require`.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(jpg|mp3|tflite|webp)$'] }],
     },
   },
   {
