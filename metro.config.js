@@ -1,6 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./scripts/create-metro-config');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('tflite');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

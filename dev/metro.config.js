@@ -1,9 +1,8 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../scripts/create-metro-config');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
-config.resolver.assetExts.push('tflite');
 
 module.exports = config;
