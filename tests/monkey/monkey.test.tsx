@@ -56,6 +56,8 @@ async function returnHome(monkey) {
 test.each(times(EVENT_COUNT / EVENTS_PER_SEED, (index) => index + 1))(
   `${EVENTS_PER_SEED} random events with seed %i break no invariant`,
   async (seed) => {
+    // Jest's mocks of React Native record every call, which would keep each seed's tree in memory.
+    jest.clearAllMocks();
     resetAudioState();
     const profile = createSampleProfile({ languages: ['en', 'de', 'ko'], speechLevel: 'phrases' });
     const standIns = createStandIns({ seed, data: { profiles: [profile] } });
