@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CornerBadge } from '@/components/ui/corner-badge';
 import { Picture, type PictureName } from '@/components/ui/picture';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
 import { THEME } from '@/constants/theme';
@@ -43,14 +44,13 @@ export function CategoryTabs({
           accessibilityLabel={t(`stickerBook.category.${category}`)}
           isSelected={category === selectedCategory}
           onPress={() => onSelect(category)}
-          tone={category === selectedCategory ? 'primary' : 'white'}
+          tone={category === selectedCategory ? 'selected' : 'white'}
           radius={tabSize * 0.3}
           style={{ width: isOneRow ? tabSize : '30%', height: tabSize }}
           testID={`category-tab-${category}`}
         >
-          <View style={[styles.pictureBacking, { borderRadius: tabSize * 0.2 }]}>
-            <Picture name={pictureName} size={tabSize * 0.6} />
-          </View>
+          <Picture name={pictureName} size={tabSize * 0.72} />
+          {category === selectedCategory && <CornerBadge />}
         </RaisedPressable>
       ))}
     </View>
@@ -58,8 +58,6 @@ export function CategoryTabs({
 }
 
 const styles = StyleSheet.create({
-  // Keeps a yellow picture visible on the selected tab.
-  pictureBacking: { padding: 2, backgroundColor: THEME.color.white },
   tabs: {
     flexDirection: 'row',
     flexWrap: 'wrap',
